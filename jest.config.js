@@ -1,0 +1,44 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@dr.pogodin',
+  '@formatjs',
+  '@noble',
+  '@react-navigation',
+  '@reduxjs',
+  '@scure',
+  'immer',
+  'react-redux',
+];
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: [
+        '<rootDir>/**/*.test.tsx',
+        '<rootDir>/src/native/**/*.test.ts',
+      ],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/setup/mockSafeArea.js',
+      ],
+    },
+  ],
+};
