@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { BACKUP_ERROR_CODES } from '../backup/backupError';
+import { mergeSummarySchema } from '../backup/mergeSummary';
+import { LANGUAGE_CODES } from '../languages/languageCodes';
+import { fileIdSchema } from './fileId';
+
+export const transferErrorCodeSchema = z.enum([
+  'linkLost',
+  'checksumMismatch',
+  'watchStorageFull',
+  'phoneStorageFull',
+  'fileTooLarge',
+  'cancelledOnWatch',
+  'incompatibleVersion',
+  'unexpected',
+  ...BACKUP_ERROR_CODES,
+]);
+
+export type TransferErrorCode = z.infer<typeof transferErrorCodeSchema>;
+
+export const transferTaskSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('pack'), languageCode: z.enum(LANGUAGE_CODES) }),
+  z.object({ kind: z.literal('backup') }),
+  z.object({
+    kind: z.literal('restore'),
+    /** Null for words and aliases that were entered on the phone. */
+    backupId: fileIdSchema.nullable(),
+    includePreferences: z.boolean(),
+  }),
+]);
+
+/** What a job transfers. */
+export type TransferTask = z.infer<typeof transferTaskSchema>;
+
+const jobStatusSchema = z.object({
+  id: fileIdSchema,
+  state: z.enum(['queued', 'sending', 'verifying', 'done', 'failed']),
+  /** 0 until the job has started. */
+  bytesTotal: z.int().nonnegative(),
+  bytesDone: z.int().nonnegative(),
+  /** SHA-256 in hexadecimal. Null until the job has started. */
+  checksum: z.string().nullable(),
+  /** Set in the state 'failed'. After 'linkLost' the job resumes on reconnection. */
+  errorCode: transferErrorCodeSchema.nullable(),
+  /** Set when a restore is done. */
+  summary: mergeSummarySchema.nullable(),
+});
+
+export type JobStatus = z.infer<typeof jobStatusSchema>;
+
+export const transferJobSchema = transferTaskSchema.and(jobStatusSchema);
+
+export type TransferJob = z.infer<typeof transferJobSchema>;
