@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  setupFilesAfterEnv: ['<rootDir>/test/setup/clearIntervals.js'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

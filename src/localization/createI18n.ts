@@ -1,23 +1,49 @@
 // Hermes has no Intl.PluralRules.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
-import { createInstance, type i18n, type ResourceKey } from 'i18next';
+import { createInstance, type i18n as I18n, type ResourceKey } from 'i18next';
 import resourcesToBackend from 'i18next-resources-to-backend';
+import type { Subscribe } from '../core/common/emitter';
 import type { LanguageCode } from '../core/languages/languageCodes';
 import { LOCALE_LOADERS } from './localeLoaders';
+import { resolveUiLanguage } from './resolveUiLanguage';
+
+interface UiLanguageSource {
+  deviceLanguageTags: readonly string[];
+  /** Returns null to follow the device. */
+  getSelectedLanguage: () => LanguageCode | null;
+  /** Notifies when the selected language may have changed. */
+  subscribe: Subscribe<void>;
+}
 
 async function loadStrings(languageCode: LanguageCode): Promise<ResourceKey> {
   const [strings] = await LOCALE_LOADERS[languageCode]();
   return strings.default;
 }
 
-/** Creates an instance that loads a language only when it becomes active. */
-export async function createI18n(languageCode: LanguageCode): Promise<i18n> {
-  const instance = createInstance().use(resourcesToBackend(loadStrings));
-  await instance.init({
-    lng: languageCode,
+/** Creates an instance that follows `source` and loads a language only when it becomes active. */
+export async function createI18n(source: UiLanguageSource): Promise<I18n> {
+  function getUiLanguage(): LanguageCode {
+    return resolveUiLanguage(
+      source.getSelectedLanguage(),
+      source.deviceLanguageTags,
+    );
+  }
+
+  let requestedLanguage = getUiLanguage();
+  const i18n = createInstance().use(resourcesToBackend(loadStrings));
+  await i18n.init({
+    lng: requestedLanguage,
     fallbackLng: 'en',
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
+    // Timers do not run while the React host is paused.
+    initAsync: false,
   });
-  return instance;
+  source.subscribe(() => {
+    if (getUiLanguage() !== requestedLanguage) {
+      requestedLanguage = getUiLanguage();
+      i18n.changeLanguage(requestedLanguage);
+    }
+  });
+  return i18n;
 }

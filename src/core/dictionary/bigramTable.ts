@@ -1,11 +1,13 @@
+import type { LanguageCode } from '../languages/languageCodes';
 import {
   createTable,
   getGroup,
+  listEntries,
   type Group,
   type GroupAddress,
   type GroupedTable,
 } from './groupedTable';
-import type { WordSource } from './wordTable';
+import type { WordKey, WordSource } from './wordTable';
 
 /** The `previousWord` of the first word in a sentence. */
 export const SENTENCE_START = '';
@@ -44,4 +46,30 @@ export function getBigramsAfter(
   previousWord: string,
 ): Group<Bigram> {
   return getGroup(table, getBigramAddress(previousWord));
+}
+
+/** Removes the bigrams that contain `word` in either position. */
+export function removeWordBigrams(
+  table: BigramTable,
+  word: WordKey,
+): BigramTable {
+  const lowerCaseText = word.text.toLowerCase();
+  function containsWord({ previousWord, text, source }: Bigram): boolean {
+    return (
+      previousWord === lowerCaseText ||
+      (text === word.text && source === word.source)
+    );
+  }
+  return createBigramTable(
+    listEntries(table).filter(bigram => !containsWord(bigram)),
+  );
+}
+
+export function removeLanguageBigrams(
+  table: BigramTable,
+  languageCode: LanguageCode,
+): BigramTable {
+  return createBigramTable(
+    listEntries(table).filter(bigram => bigram.source !== languageCode),
+  );
 }

@@ -36,7 +36,8 @@ export type WordErrorCode =
   | 'emptyWord'
   | 'wordTooLong'
   | 'wordContainsWhitespace'
-  | 'wordHasNoLetterKey';
+  | 'wordHasNoLetterKey'
+  | 'tooManyWords';
 
 export function validateWord(
   input: WordInput,

@@ -4,6 +4,10 @@ export type FileErrorCode = 'notFound' | 'storageFull' | 'ioFailure';
 
 export class FileError extends CodedError<FileErrorCode> {}
 
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof FileError && error.code === 'storageFull';
+}
+
 /**
  * App-private files. A `path` is relative to the app's files directory, and an
  * `assetPath` to assets/. Writes create missing parent directories. Every
