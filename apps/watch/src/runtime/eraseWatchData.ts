@@ -1,0 +1,29 @@
+import { listQuarantinedKeys } from '../../../../src/core/storage/quarantine';
+import { PACK_DIRECTORY } from '../packs/packFiles';
+import { learnedDataCleared, userDataErased } from '../store/sharedActions';
+import type { WatchRuntime } from './watchRuntime';
+
+/** Clears usage counts, bigrams and recents, in the storage file too. */
+export async function clearLearnedData({
+  store,
+  services,
+}: WatchRuntime): Promise<void> {
+  store.dispatch(learnedDataCleared());
+  await store.flushStorage();
+  services.keyValueStorage.compactFile();
+}
+
+/** Erases the store, quarantined data and packs. The caller unpairs the phone. */
+export async function eraseWatchData({
+  store,
+  services,
+}: WatchRuntime): Promise<void> {
+  const { keyValueStorage, fileStorage } = services;
+  store.dispatch(userDataErased());
+  await store.flushStorage();
+  listQuarantinedKeys(keyValueStorage).forEach(key =>
+    keyValueStorage.removeKey(key),
+  );
+  keyValueStorage.compactFile();
+  await fileStorage.removePath(PACK_DIRECTORY);
+}

@@ -1,0 +1,25 @@
+import type { i18n as I18n } from 'i18next';
+import type { WatchServices } from '../../../../src/core/device/services';
+import { createI18n } from '../../../../src/localization/createI18n';
+import { createCrownRouter, type CrownRouter } from './crownRouter';
+import { createWatchData, type WatchData } from './watchData';
+
+/** One instance serves the keyboard and the watch app, so each sees the other's changes. */
+export interface WatchRuntime extends WatchData {
+  services: WatchServices;
+  i18n: I18n;
+  crownRouter: CrownRouter;
+}
+
+export async function createWatchRuntime(
+  services: WatchServices,
+): Promise<WatchRuntime> {
+  const { store, packLibrary } = await createWatchData(services);
+  const i18n = await createI18n({
+    deviceLanguageTags: services.deviceInfo.languageTags,
+    getSelectedLanguage: () => store.getState().preferences.uiLanguage,
+    subscribe: store.subscribe,
+  });
+  const crownRouter = createCrownRouter(services.rotaryInput);
+  return { services, store, packLibrary, i18n, crownRouter };
+}

@@ -1,0 +1,91 @@
+import packageJson from '../../package.json';
+import {
+  createObservable,
+  type MutableObservable,
+} from '../../src/core/common/observable';
+import type { DeviceServices } from '../../src/core/device/services';
+import {
+  createDeviceConditions,
+  type DeviceConditions,
+} from './deviceConditions';
+import { createDeviceMemory, type DeviceMemory } from './deviceMemory';
+import { createFakeArchiver } from './fakeArchiver';
+import { createFakeFileStorage, type AssetReader } from './fakeFileStorage';
+import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
+
+const ANDROID_API_LEVEL = 34;
+
+export interface FakeDeviceOptions {
+  readAsset: AssetReader;
+  /** Pass another device's memory to simulate a restart. */
+  memory?: DeviceMemory;
+  conditions?: DeviceConditions;
+  languageTags?: readonly string[];
+}
+
+export interface FakeDevice {
+  services: DeviceServices;
+  memory: DeviceMemory;
+  conditions: DeviceConditions;
+  isForeground: MutableObservable<boolean>;
+  counters: { screenLockCount: number; appSettingsOpenCount: number };
+}
+
+/** The services that the watch and the phone have in common. */
+export function createFakeDevice(
+  name: string,
+  {
+    readAsset,
+    memory = createDeviceMemory(),
+    conditions = createDeviceConditions(),
+    languageTags = ['en-US'],
+  }: FakeDeviceOptions,
+): FakeDevice {
+  const fileStorage = createFakeFileStorage(
+    memory.files,
+    conditions,
+    readAsset,
+  );
+  const isForeground = createObservable(true);
+  const counters = { screenLockCount: 0, appSettingsOpenCount: 0 };
+
+  const services: DeviceServices = {
+    keyValueStorage: createFakeKeyValueStorage(memory.values, conditions),
+    fileStorage,
+    archiver: createFakeArchiver(fileStorage),
+    secretStorage: {
+      getSecret: async key => memory.secrets.get(key) ?? null,
+      async setSecret(key, value) {
+        memory.secrets.set(key, value);
+      },
+      async removeSecret(key) {
+        memory.secrets.delete(key);
+      },
+    },
+    deviceInfo: {
+      name,
+      appVersion: packageJson.version,
+      androidApiLevel: ANDROID_API_LEVEL,
+      languageTags,
+      uses24HourClock: true,
+    },
+    permissions: {
+      isGranted: async permission =>
+        conditions.permissions[permission] === 'granted',
+      requestPermission: async permission => conditions.permissions[permission],
+      async openAppSettings() {
+        counters.appSettingsOpenCount++;
+      },
+    },
+    appLifecycle: {
+      isForeground,
+      keepScreenOn() {
+        counters.screenLockCount++;
+        return () => {
+          counters.screenLockCount--;
+        };
+      },
+    },
+  };
+  return { services, memory, conditions, isForeground, counters };
+}
