@@ -1,6 +1,6 @@
 import type { LanguagePack } from './languagePack';
 import { MAX_BYTE, MAX_SCANNED_WORD_COUNT } from './packFormat';
-import { getSuffixOffset } from './packWords';
+import { getSuffixOffset, readSpelling, sortByFrequency } from './packWords';
 
 /** The words from `start` to before `end`, whose letter keys share their first `depth` digits. */
 export interface PackNode {
@@ -132,18 +132,33 @@ export function listExactWords(pack: LanguagePack, node: PackNode): number[] {
   return listRange(node.start, findExactWordsEnd(pack, node));
 }
 
-/** Returns indexes of longer words: the most frequent of an indexed node, or else all. */
-export function listCompletions(pack: LanguagePack, node: PackNode): number[] {
+/** Returns indexes of longer words, most frequent first. An indexed node has only its best. */
+export function listCompletions(
+  pack: LanguagePack,
+  node: PackNode,
+): Uint32Array {
   const { start, end, nodeIndex } = node;
   if (nodeIndex === null) {
-    return listRange(findExactWordsEnd(pack, node), end);
+    return sortByFrequency(pack, listRange(findExactWordsEnd(pack, node), end));
   }
   const { completions, nodeCompletionStarts } = pack.sections;
-  const offsets = completions.subarray(
-    nodeCompletionStarts[nodeIndex],
-    nodeCompletionStarts[nodeIndex + 1],
+  return completions
+    .subarray(
+      nodeCompletionStarts[nodeIndex],
+      nodeCompletionStarts[nodeIndex + 1],
+    )
+    .map(offset => start + offset);
+}
+
+/** Returns the index of the most frequent word of `letterKey` that passes `isMatch`, or -1. */
+export function findWordIndex(
+  pack: LanguagePack,
+  letterKey: string,
+  isMatch: (text: string) => boolean,
+): number {
+  const node = findPrefixNode(pack, letterKey);
+  const wordIndexes = node ? listExactWords(pack, node) : [];
+  return (
+    wordIndexes.find(index => isMatch(readSpelling(pack, index).text)) ?? -1
   );
-  const wordIndexes: number[] = [];
-  offsets.forEach(offset => wordIndexes.push(start + offset));
-  return wordIndexes;
 }

@@ -1,5 +1,5 @@
 import type { LanguagePack } from './languagePack';
-import { STEPS_PER_DECADE, WORDS_PER_BLOCK } from './packFormat';
+import { MAX_BYTE, STEPS_PER_DECADE, WORDS_PER_BLOCK } from './packFormat';
 
 const CHARACTER_AFTER_DIGITS = ':';
 
@@ -63,12 +63,27 @@ function findMarkedWordPosition(pack: LanguagePack, digits: string): number {
   return low;
 }
 
-/** Returns the indexes of the words that contain a mark and whose digit key starts with `digits`. */
-export function listMarkedWords(pack: LanguagePack, digits: string): number[] {
-  return Array.from(
-    pack.sections.markedWords.subarray(
-      findMarkedWordPosition(pack, digits),
-      findMarkedWordPosition(pack, digits + CHARACTER_AFTER_DIGITS),
-    ),
+/** Orders by descending frequency. Without a JIT, sorting numeric keys is much faster than a comparator. */
+export function sortByFrequency(
+  pack: LanguagePack,
+  wordIndexes: ArrayLike<number>,
+): Uint32Array {
+  const { wordCount } = pack;
+  const { wordFrequencies } = pack.sections;
+  return new Uint32Array(wordIndexes)
+    .map(index => (MAX_BYTE - wordFrequencies[index]) * wordCount + index)
+    .sort()
+    .map(sortKey => sortKey % wordCount);
+}
+
+/** Returns the indexes of the words that contain a mark and whose digit key starts with `digits`, most frequent first. */
+export function listMarkedWords(
+  pack: LanguagePack,
+  digits: string,
+): Uint32Array {
+  const wordIndexes = pack.sections.markedWords.subarray(
+    findMarkedWordPosition(pack, digits),
+    findMarkedWordPosition(pack, digits + CHARACTER_AFTER_DIGITS),
   );
+  return sortByFrequency(pack, wordIndexes);
 }

@@ -1,0 +1,158 @@
+import { SENTENCE_START } from '../../dictionary/bigramTable';
+import { computeDigitKey, toLetterKey } from '../../languages/digitKey';
+import { toLowerCase } from '../../languages/letterCase';
+import type { LanguagePack } from '../../packs/languagePack';
+import {
+  getSentenceStartSuccessors,
+  getSuccessorProbability,
+  getWordSuccessors,
+  listSuccessorWords,
+  NO_SUCCESSORS,
+  type Successors,
+} from '../../packs/packBigrams';
+import { STEPS_PER_DECADE } from '../../packs/packFormat';
+import {
+  findChildNode,
+  findWordIndex,
+  getRootNode,
+  listCompletions,
+  listExactWords,
+  type PackNode,
+} from '../../packs/packTrie';
+import { getWordZipf } from '../../packs/packWords';
+import { readPackMatch } from '../packMatches';
+import type { WordContext } from '../predictor';
+import { getSourceWeights, type SourceWeights } from '../ranking';
+import {
+  zipfToProbability,
+  type LexiconNode,
+  type ModelComponent,
+  type WordEstimate,
+} from './lexicon';
+
+/** The share of a pack's estimate that depends on the previous word. */
+const BIGRAM_WEIGHT = 0.8;
+
+/** How much likelier the language of the last commit is than each other language. */
+const CURRENT_LANGUAGE_ODDS = 5;
+
+/** The probability that a word's language is independent of the previous word's. */
+const LANGUAGE_SWITCH_PROBABILITY = 0.05;
+
+/** The count of a pack's most frequent words that are next-word candidates after any word. */
+const FREQUENT_WORD_COUNT = 3;
+
+interface PackContext {
+  pack: LanguagePack;
+  weights: SourceWeights;
+  successors: Successors;
+  /** The pack's share of the whole model. */
+  share: number;
+}
+
+/** What one pack knows about the previous word. */
+interface PreviousWordEvidence {
+  successors: Successors;
+  /** Proportional to P(previous word | language). */
+  likelihood: number;
+}
+
+function estimateWord(
+  { pack, weights, successors, share }: PackContext,
+  wordIndex: number,
+  isExactMatch: boolean,
+): WordEstimate {
+  const match = readPackMatch(pack, wordIndex, weights, isExactMatch);
+  const unigram = zipfToProbability(match.zipf);
+  const bigram =
+    getSuccessorProbability(pack, successors, wordIndex) ||
+    successors.backoffProbability * unigram;
+  const probability = BIGRAM_WEIGHT * bigram + (1 - BIGRAM_WEIGHT) * unigram;
+  return { match, probability: share * probability };
+}
+
+class PackLexiconNode implements LexiconNode {
+  readonly bestProbability: number;
+  private readonly context: PackContext;
+  private readonly node: PackNode;
+
+  constructor(context: PackContext, node: PackNode) {
+    this.context = context;
+    this.node = node;
+    this.bestProbability =
+      context.share * zipfToProbability(node.bestFrequency / STEPS_PER_DECADE);
+  }
+
+  findChild(digit: number): LexiconNode | null {
+    const child = findChildNode(this.context.pack, this.node, digit);
+    return child && new PackLexiconNode(this.context, child);
+  }
+
+  listWords(): WordEstimate[] {
+    return listExactWords(this.context.pack, this.node).map(wordIndex =>
+      estimateWord(this.context, wordIndex, true),
+    );
+  }
+}
+
+function createPackComponent(context: PackContext): ModelComponent {
+  const { pack, successors } = context;
+  const rootNode = getRootNode(pack);
+  return {
+    root: new PackLexiconNode(context, rootNode),
+    listNextWords(maxCount) {
+      const wordIndexes = new Set([
+        ...listSuccessorWords(pack, successors, maxCount),
+        ...listCompletions(pack, rootNode).subarray(0, FREQUENT_WORD_COUNT),
+      ]);
+      return [...wordIndexes].map(index => estimateWord(context, index, false));
+    },
+  };
+}
+
+function findEvidence(
+  pack: LanguagePack,
+  previousWord: string | null,
+): PreviousWordEvidence {
+  if (previousWord === SENTENCE_START) {
+    return { successors: getSentenceStartSuccessors(pack), likelihood: 1 };
+  }
+  const wordIndex =
+    previousWord === null
+      ? -1
+      : findWordIndex(
+          pack,
+          toLetterKey(computeDigitKey(previousWord)),
+          text => toLowerCase(text, pack.languageCode) === previousWord,
+        );
+  return wordIndex === -1
+    ? { successors: NO_SUCCESSORS, likelihood: 1 }
+    : {
+        successors: getWordSuccessors(pack, wordIndex),
+        likelihood: 10 ** getWordZipf(pack, wordIndex),
+      };
+}
+
+/** Divides `totalShare` among the packs by how likely each language is after the previous word. */
+export function createPackComponents(
+  packs: readonly LanguagePack[],
+  { previousWord, previousLanguage }: WordContext,
+  totalShare: number,
+): ModelComponent[] {
+  const currentLanguage = previousLanguage ?? packs[0]?.languageCode;
+  const languages = packs.map(pack => {
+    const { successors, likelihood } = findEvidence(pack, previousWord);
+    const prior =
+      pack.languageCode === currentLanguage ? CURRENT_LANGUAGE_ODDS : 1;
+    return { pack, successors, odds: prior * likelihood };
+  });
+  const totalOdds = languages.reduce((sum, { odds }) => sum + odds, 0);
+  const weights = getSourceWeights(packs);
+  return languages.map(({ pack, successors, odds }) => {
+    const languageProbability =
+      (1 - LANGUAGE_SWITCH_PROBABILITY) * (odds / totalOdds) +
+      LANGUAGE_SWITCH_PROBABILITY / packs.length;
+    const share = totalShare * languageProbability;
+    return createPackComponent({ pack, weights, successors, share });
+  });
+}

@@ -1,0 +1,147 @@
+import { memoizeByIdentity } from '../../common/memoizeByIdentity';
+import type { Bigram } from '../../dictionary/bigramTable';
+import { getCustomDigits } from '../../dictionary/diacritics';
+import type { Group } from '../../dictionary/groupedTable';
+import {
+  findWord,
+  WORD_GROUP_KEY_LENGTH,
+  type Word,
+  type WordSource,
+  type WordTable,
+} from '../../dictionary/wordTable';
+import { computeDigitKey } from '../../languages/digitKey';
+import type { PredictionSources } from '../predictionSources';
+import { getUserMatch, isWordAvailable } from '../userMatches';
+import {
+  findGroupWords,
+  listPrefixBuckets,
+  listWordTables,
+  type IndexedWord,
+} from '../wordTableIndex';
+import {
+  MergedLexiconNode,
+  type LexiconNode,
+  type ModelComponent,
+  type WordEstimate,
+} from './lexicon';
+import { countUsage } from './usageStatistics';
+
+/** Stands in for the pack probability of a word that the user defined. */
+const USER_DEFINED_PROBABILITY = 1e-5;
+
+export interface UserContext {
+  sources: PredictionSources;
+  /** The words that the user typed after the previous word. */
+  bigrams: Group<Bigram>;
+  probabilityPerUse: number;
+  probabilityPerBigramUse: number;
+}
+
+const indexBigramCounts = memoizeByIdentity((bigrams: Group<Bigram>) => {
+  const counts: Partial<Record<WordSource, Map<string, number>>> = {};
+  bigrams.forEach(({ source, text, count }) => {
+    (counts[source] ??= new Map()).set(text, count);
+  });
+  return counts;
+});
+
+const sortBigrams = memoizeByIdentity((bigrams: Group<Bigram>) =>
+  [...bigrams].sort(
+    (first, second) =>
+      second.count - first.count || second.lastUsedAt - first.lastUsedAt,
+  ),
+);
+
+function estimateUnigram(context: UserContext, word: Word): number {
+  const isUserDefined = word.isUserAdded || word.source === 'alias';
+  return (
+    word.frequency * context.probabilityPerUse +
+    (isUserDefined ? USER_DEFINED_PROBABILITY : 0)
+  );
+}
+
+function estimateWord(
+  context: UserContext,
+  word: Word,
+  isExactMatch: boolean,
+): WordEstimate {
+  const bigramCount =
+    indexBigramCounts(context.bigrams)[word.source]?.get(word.text) ?? 0;
+  return {
+    match: getUserMatch(context.sources, word, isExactMatch),
+    probability:
+      estimateUnigram(context, word) +
+      bigramCount * context.probabilityPerBigramUse,
+  };
+}
+
+class TableLexiconNode implements LexiconNode {
+  constructor(
+    private readonly context: UserContext,
+    private readonly table: WordTable,
+    private readonly prefix: string,
+    /** The words of the prefix's group that start with the prefix. */
+    private readonly entries: readonly IndexedWord[],
+    readonly bestProbability: number,
+  ) {}
+
+  findChild(digit: number): LexiconNode | null {
+    const { context, table } = this;
+    const prefix = this.prefix + digit;
+    const entries =
+      prefix.length > WORD_GROUP_KEY_LENGTH
+        ? this.entries.filter(entry => entry.letterKey.startsWith(prefix))
+        : findGroupWords(table, prefix);
+    const bestProbability =
+      prefix.length < WORD_GROUP_KEY_LENGTH
+        ? countUsage(listPrefixBuckets(table, prefix)).max *
+            context.probabilityPerUse +
+          USER_DEFINED_PROBABILITY
+        : entries.reduce(
+            (max, { word }) => Math.max(max, estimateUnigram(context, word)),
+            0,
+          );
+    return bestProbability > 0
+      ? new TableLexiconNode(context, table, prefix, entries, bestProbability)
+      : null;
+  }
+
+  listWords(): WordEstimate[] {
+    const { context, prefix } = this;
+    return this.entries
+      .filter(
+        ({ letterKey, word }) =>
+          letterKey === prefix && isWordAvailable(context.sources, word),
+      )
+      .map(({ word }) => estimateWord(context, word, true));
+  }
+}
+
+function listNextWords(context: UserContext, maxCount: number): WordEstimate[] {
+  const { words, diacritics } = context.sources.dictionary;
+  const estimates: WordEstimate[] = [];
+  for (const { text, source } of sortBigrams(context.bigrams)) {
+    if (estimates.length === maxCount) {
+      break;
+    }
+    if (isWordAvailable(context.sources, { text, source })) {
+      const digitKey = computeDigitKey(text, getCustomDigits(diacritics));
+      const word = findWord(words, { text, source, digitKey });
+      if (word) {
+        estimates.push(estimateWord(context, word, false));
+      }
+    }
+  }
+  return estimates;
+}
+
+/** Covers added words, learned words and alias triggers. */
+export function createUserComponent(context: UserContext): ModelComponent {
+  const roots = listWordTables(context.sources.dictionary).map(
+    table => new TableLexiconNode(context, table, '', [], 1),
+  );
+  return {
+    root: new MergedLexiconNode(roots),
+    listNextWords: maxCount => listNextWords(context, maxCount),
+  };
+}

@@ -1,0 +1,19 @@
+import { createDigitQuery } from './digitQuery';
+import { findPackMatches } from './packMatches';
+import type { PredictionSources } from './predictionSources';
+import { CANDIDATE_COUNT, rankMatches, type Match } from './ranking';
+import { findUserMatches } from './userMatches';
+
+/** Ranks the words of the packs and of the user dictionary that match `digits`. */
+export function findStoredMatches(
+  sources: PredictionSources,
+  digits: string,
+): Match[] {
+  const query = createDigitQuery(digits);
+  return rankMatches(
+    sources,
+    findUserMatches(sources, query).concat(
+      findPackMatches(sources, query, CANDIDATE_COUNT),
+    ),
+  );
+}
