@@ -1,0 +1,46 @@
+import { createRoot } from 'react-dom/client';
+import { createDeviceConditions } from '../fakes/deviceConditions';
+import { createFakeTransportPair } from '../fakes/fakeFrameTransport';
+import { createFakeTextEditor } from '../fakes/fakeTextEditor';
+import { LINK_BYTES_PER_SECOND } from './FaultControls';
+import { HOST_FIELDS } from './hostFields';
+import { createInstallation } from './installation';
+import { Preview } from './Preview';
+import {
+  startPreviewPhone,
+  startPreviewWatch,
+  type PreviewEnvironment,
+} from './previewDevices';
+import { parsePreviewOptions } from './previewOptions';
+
+const options = parsePreviewOptions(window.location.search);
+
+const environment: PreviewEnvironment = {
+  conditions: createDeviceConditions(),
+  transports: createFakeTransportPair(),
+  editor: createFakeTextEditor({
+    initialText: options.text,
+    field: HOST_FIELDS[options.field],
+  }),
+};
+environment.transports.setBytesPerSecond(LINK_BYTES_PER_SECOND);
+
+const watchInstallation = createInstallation(
+  'watch',
+  await startPreviewWatch(environment, options),
+  () => startPreviewWatch(environment, { ...options, data: 'none' }),
+);
+const phoneInstallation = createInstallation(
+  'phone',
+  await startPreviewPhone(environment, options),
+  () => startPreviewPhone(environment, options),
+);
+
+createRoot(document.getElementById('root')!).render(
+  <Preview
+    initialOptions={options}
+    environment={environment}
+    watchInstallation={watchInstallation}
+    phoneInstallation={phoneInstallation}
+  />,
+);
