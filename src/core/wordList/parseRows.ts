@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+import { WordListError } from './wordListError';
+
+export interface Row {
+  /** 1-based. A row with a quoted line break has the number of its first line. */
+  lineNumber: number;
+  /** Trimmed. At least one is not empty. */
+  cells: string[];
+}
+
+export const DELIMITER_PATTERN = /[\t;,|]/;
+const DEFAULT_DELIMITER = ',';
+const WORD_SPACE_COUNT_PATTERN = /^[^\s;,|]+ \d+$/;
+/** Soft hyphens, zero-width spaces and direction marks, which come with text copied from the web. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g;
+/** Papa Parse scans the rest of its chunk after each quoted row, so one large chunk takes quadratic time. */
+const CHUNK_LENGTH = 16_384;
+
+/** Returns the delimiter that comes first in most lines, because a replacement can contain the others. */
+function detectDelimiter(text: string): string {
+  const lines = text
+    .split('\n')
+    .map(line => line.trim())
+    .filter(Boolean);
+  if (
+    lines.filter(line => WORD_SPACE_COUNT_PATTERN.test(line)).length >
+    lines.length / 2
+  ) {
+    return ' ';
+  }
+  const lineCounts = new Map([[DEFAULT_DELIMITER, 0]]);
+  for (const line of lines) {
+    const delimiter = DELIMITER_PATTERN.exec(line)?.[0];
+    if (delimiter) {
+      lineCounts.set(delimiter, (lineCounts.get(delimiter) ?? 0) + 1);
+    }
+  }
+  const [[mostCommonDelimiter]] = [...lineCounts].sort(
+    ([, firstCount], [, secondCount]) => secondCount - firstCount,
+  );
+  return mostCommonDelimiter;
+}
+
+/** Splits plain or CSV text into its non-blank rows. */
+export function parseRows(fileText: string): Row[] {
+  const text = fileText
+    .replace(/\r\n?/g, '\n')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '');
+  const rows: Row[] = [];
+  let lineNumber = 1;
+  const config = {
+    delimiter: detectDelimiter(text),
+    chunkSize: CHUNK_LENGTH,
+    step: ({ data, errors }: Papa.ParseStepResult<string[]>) => {
+      if (errors.length > 0) {
+        throw new WordListError(
+          'unbalancedQuote',
+          `line ${lineNumber} has an unbalanced quote`,
+          lineNumber,
+        );
+      }
+      const cells = data.map(cell => cell.trim());
+      if (cells.some(Boolean)) {
+        rows.push({ lineNumber, cells });
+      }
+      lineNumber += data.join('').split('\n').length;
+    },
+  };
+  Papa.parse(text, config);
+  return rows;
+}
+
+export function listFilledCells(row: Row): string[] {
+  return row.cells.filter(Boolean);
+}
+
+/** Matches counts and ranks in any notation, such as "1,234", "1 234" and "0.5%". */
+export function isNumericCell(cell: string): boolean {
+  return /^\d[\d\s.,'’%]*$/.test(cell);
+}
