@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../src/components/AppText';
+import { darkColors } from '../../../../src/theme/colors';
+import { spacing } from '../../../../src/theme/spacing';
+import { watchTypography } from '../../../../src/theme/typography';
+import { BackButton } from './BackButton';
+import { Clock } from './Clock';
+import { useWatchScreen } from './useWatchScreen';
+
+const TITLE_WIDTH_RATIOS = { round: 0.66, square: 0.9 };
+
+export interface ListHeaderProps {
+  /** Shown under the clock. */
+  title?: string;
+  /** Replaces the clock with a back button. */
+  onBack?: () => void;
+  backLabel?: string;
+}
+
+export function ListHeader({
+  title,
+  onBack,
+  backLabel,
+}: ListHeaderProps): ReactElement {
+  const screen = useWatchScreen();
+  const maxWidth = screen.width * TITLE_WIDTH_RATIOS[screen.shape];
+  const hasTitle = title !== undefined;
+  return (
+    <View style={styles.header}>
+      {onBack ? (
+        <BackButton label={backLabel} onPress={onBack} />
+      ) : (
+        hasTitle && <Clock />
+      )}
+      {hasTitle && (
+        <AppText
+          role="heading"
+          android_hyphenationFrequency="normal"
+          style={[styles.title, { maxWidth }]}
+        >
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', paddingTop: spacing.sm },
+  title: {
+    ...watchTypography.title,
+    marginVertical: spacing.xs,
+    color: darkColors.text,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../../src/components/AppText';
+import type { IconName } from '../../../../src/components/Icon';
+import { IconCircle } from '../../../../src/components/IconCircle';
+import { darkColors, type AccentName } from '../../../../src/theme/colors';
+import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
+import {
+  MAX_FONT_SCALE,
+  watchTypography,
+} from '../../../../src/theme/typography';
+import { CONTROL_COLORS, type ControlVariant } from './controlColors';
+import { HapticPressable, type HapticPressableProps } from './HapticPressable';
+import { ROW_RADIUS } from './rimGeometry';
+import { useWatchScreen } from './useWatchScreen';
+
+const ICON_SIZE_DP = 28;
+/** On a screen narrower than this, in sp, the label needs the icon's space. */
+const MIN_SCREEN_WIDTH_FOR_ICON_SP = 170;
+
+export interface RowProps
+  extends Omit<HapticPressableProps, 'children' | 'style'> {
+  label: string;
+  detail?: string;
+  /** Truncates `detail`, for text of the user's that another screen shows in full. */
+  maxDetailLineCount?: number;
+  icon?: IconName;
+  accent?: AccentName;
+  variant?: ControlVariant;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Row({
+  label,
+  detail,
+  maxDetailLineCount,
+  icon,
+  accent = 'blue',
+  variant = 'default',
+  leading,
+  trailing,
+  ...pressableProps
+}: RowProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const hasIconSpace =
+    useWatchScreen().width / fontScale >= MIN_SCREEN_WIDTH_FOR_ICON_SP;
+  const colors = CONTROL_COLORS[variant];
+  const iconColor =
+    variant === 'default' ? darkColors.accents[accent] : colors.label;
+
+  return (
+    <HapticPressable
+      aria-label={detail ? `${label}, ${detail}` : label}
+      {...pressableProps}
+      style={({ pressed }) => [
+        styles.row,
+        {
+          backgroundColor: pressed
+            ? colors.pressedBackground
+            : colors.background,
+        },
+      ]}
+    >
+      {leading}
+      {icon && hasIconSpace && (
+        <IconCircle name={icon} size={ICON_SIZE_DP} color={iconColor} />
+      )}
+      <View style={styles.texts}>
+        <AppText
+          android_hyphenationFrequency="normal"
+          style={[watchTypography.label, { color: colors.label }]}
+        >
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText
+            numberOfLines={maxDetailLineCount}
+            style={[watchTypography.secondary, { color: colors.detail }]}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </HapticPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    marginVertical: spacing.xs / 2,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: (MIN_TOUCH_TARGET_SIZE - ICON_SIZE_DP) / 2,
+    borderRadius: ROW_RADIUS,
+  },
+  texts: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+});

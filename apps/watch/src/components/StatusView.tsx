@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { IconName } from '../../../../src/components/Icon';
+import { IconCircle } from '../../../../src/components/IconCircle';
+import { darkColors, type AccentName } from '../../../../src/theme/colors';
+import { spacing } from '../../../../src/theme/spacing';
+import { EdgeButton, type ButtonAction } from './EdgeButton';
+import type { ListHeaderProps } from './ListHeader';
+import { Paragraph } from './Paragraph';
+import { ScalingList } from './ScalingList';
+import { useIsSmallScreen } from './useWatchScreen';
+
+export interface StatusViewProps extends Omit<ListHeaderProps, 'title'> {
+  /** Adds the clock and a screen title, as the empty state of a list has. */
+  screenTitle?: string;
+  icon?: IconName;
+  accent?: AccentName;
+  /** Shows a spinner. */
+  isLoading?: boolean;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  /** Rows between the message and the action, such as a `PillButton`. */
+  children?: ReactNode;
+}
+
+/** A full-screen loading, empty, error or success state. It scrolls when its text is long. */
+export function StatusView({
+  screenTitle,
+  icon,
+  accent = 'blue',
+  isLoading = false,
+  title,
+  message,
+  action,
+  children,
+  ...headerProps
+}: StatusViewProps): ReactElement {
+  const iconSize = useIsSmallScreen() || children ? 32 : 44;
+  const color = darkColors.accents[accent];
+  return (
+    <ScalingList
+      {...headerProps}
+      title={screenTitle}
+      isCentered
+      footer={action && <EdgeButton {...action} />}
+    >
+      <View style={styles.summary} aria-live="polite">
+        {isLoading && <ActivityIndicator size={iconSize} color={color} />}
+        {icon && <IconCircle name={icon} size={iconSize} color={color} />}
+        <Paragraph variant="title">{title}</Paragraph>
+        {message !== undefined && <Paragraph>{message}</Paragraph>}
+      </View>
+      {children}
+    </ScalingList>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.xs / 2 },
+});
