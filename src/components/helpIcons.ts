@@ -1,0 +1,51 @@
+import type { HelpSectionId, HelpTopicId } from '../core/help/helpTopics';
+import type { AccentName } from '../theme/colors';
+import type { IconName } from './Icon';
+
+export const HELP_SECTION_ACCENTS: Record<HelpSectionId, AccentName> = {
+  start: 'green',
+  typing: 'blue',
+  words: 'amber',
+  settings: 'gray',
+  phone: 'green',
+  online: 'violet',
+};
+
+export const HELP_TOPIC_ICONS: Record<HelpTopicId, IconName> = {
+  setup: 'keyboard-outline',
+  navigation: 'watch',
+  modes: 'swap-horizontal',
+  t9: 'dialpad',
+  suggestions: 'lightbulb-outline',
+  swipe: 'gesture',
+  multitap: 'gesture-double-tap',
+  numbers: 'numeric',
+  symbols: 'asterisk',
+  shift: 'apple-keyboard-shift',
+  editing: 'backspace-outline',
+  sending: 'send',
+  emoji: 'emoticon-outline',
+  languages: 'web',
+  priority: 'sort',
+  dictionary: 'book-open-variant',
+  hiddenWords: 'eye-off-outline',
+  aliases: 'lightning-bolt',
+  diacritics: 'alphabetical-variant',
+  multitapTimeout: 'timer-outline',
+  haptics: 'vibrate',
+  autoCapitalization: 'format-letter-case',
+  autoSpacing: 'keyboard-space',
+  contextPrediction: 'text-long',
+  interfaceLanguage: 'earth',
+  privacy: 'shield-lock-outline',
+  pairing: 'cellphone-link',
+  transfers: 'download',
+  backup: 'archive-outline',
+  restore: 'backup-restore',
+  phoneWords: 'pencil-outline',
+  wordListImport: 'file-import-outline',
+  onlineServices: 'cloud-outline',
+  voice: 'microphone-outline',
+  aiCorrection: 'auto-fix',
+  translation: 'translate',
+};
