@@ -1,0 +1,56 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/typography';
+
+// Measuring text takes a second render, so the preview and the strip are laid
+// out from the approximate advance widths of Inter Medium, in em.
+
+const LOWER_CASE_WIDTH = 0.585;
+const UPPER_CASE_WIDTH = 0.68;
+const EMOJI_WIDTH = 1.25;
+
+const WIDTH_GROUPS: [characters: string, width: number][] = [
+  [" ijlíìîïīįıľļłI'’", 0.26],
+  ['.,:;!|·', 0.3],
+  ['frtřťț()[]/1', 0.37],
+  ['mwæœMWÆŒ@%…', 0.89],
+  ['\uFE0F', 0],
+  ['🏻🏼🏽🏾🏿', 0],
+  // A zero-width joiner merges the emojis on both sides into one.
+  ['\u200D', -EMOJI_WIDTH],
+];
+
+const WIDTHS_BY_CHARACTER = new Map(
+  WIDTH_GROUPS.flatMap(([characters, width]) =>
+    Array.from(characters, character => [character, width] as const),
+  ),
+);
+
+/** Surrogate pairs also sort after it. */
+const FIRST_PICTOGRAPH = '\u231A';
+
+function getCharacterWidth(character: string): number {
+  const width = WIDTHS_BY_CHARACTER.get(character);
+  if (width !== undefined) {
+    return width;
+  }
+  if (character >= FIRST_PICTOGRAPH) {
+    return EMOJI_WIDTH;
+  }
+  return character === character.toLowerCase()
+    ? LOWER_CASE_WIDTH
+    : UPPER_CASE_WIDTH;
+}
+
+/** The result has the unit of `fontSize`. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  let width = 0;
+  for (const character of text) {
+    width += getCharacterWidth(character);
+  }
+  return width * fontSize;
+}
+
+/** Returns the number of dp per sp that `AppText` applies. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
