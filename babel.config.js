@@ -1,7 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Syntax of zod and of the plural polyfill that the preset does not transform.
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-class-static-block',
+  ],
   env: {
     // Jest runs CommonJS modules, which have no native `import()`.
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
