@@ -1,7 +1,7 @@
+import type { DictionaryEntries } from '../backup/createBackup';
+import type { RestoreOptions } from '../backup/mergeBackup';
 import type { Observable } from '../common/observable';
 import type { ValidationResult } from '../common/validationResult';
-import type { AliasInput } from '../dictionary/aliases';
-import type { WordInput } from '../dictionary/userWords';
 import type { LanguageCode } from '../languages/languageCodes';
 import type { PairingResult } from '../link/linkErrors';
 import type { BluetoothStatus, PairingState } from '../link/linkState';
@@ -32,11 +32,6 @@ export interface PhoneCompanionState extends BluetoothStatus {
   backups: readonly BackupFile[];
 }
 
-export interface DictionaryEntries {
-  words: readonly WordInput[];
-  aliases: readonly AliasInput[];
-}
-
 /**
  * The phone's end of the link. The operations that queue a job return its ID.
  * Jobs run one at a time while the watch is connected, and survive a restart.
@@ -56,16 +51,13 @@ export interface PhoneCompanion {
   unpair(): Promise<void>;
   installPack(languageCode: LanguageCode): string;
   downloadBackup(): string;
-  restoreBackup(
-    backupId: string,
-    options: { includePreferences: boolean },
-  ): string;
+  restoreBackup(backupId: string, options: RestoreOptions): string;
   /** Queues a 'restore' job whose `backupId` is null. */
   sendEntries(
     entries: DictionaryEntries,
   ): Promise<ValidationResult<string, TransferErrorCode>>;
   retryJob(jobId: string): void;
-  /** Cancels an unfinished job, or dismisses one that is done or failed. */
+  /** Cancels a job, or dismisses one that is done or failed. A job in the state 'verifying' stays. */
   removeJob(jobId: string): void;
   importBackup(
     file: PickedFile,

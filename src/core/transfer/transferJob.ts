@@ -18,9 +18,8 @@ export const transferErrorCodeSchema = z.enum([
 
 export type TransferErrorCode = z.infer<typeof transferErrorCodeSchema>;
 
-export const transferTaskSchema = z.discriminatedUnion('kind', [
+export const uploadTaskSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('pack'), languageCode: z.enum(LANGUAGE_CODES) }),
-  z.object({ kind: z.literal('backup') }),
   z.object({
     kind: z.literal('restore'),
     /** Null for words and aliases that were entered on the phone. */
@@ -28,6 +27,12 @@ export const transferTaskSchema = z.discriminatedUnion('kind', [
     includePreferences: z.boolean(),
   }),
 ]);
+
+export type UploadTask = z.infer<typeof uploadTaskSchema>;
+
+const transferTaskSchema = uploadTaskSchema.or(
+  z.object({ kind: z.literal('backup') }),
+);
 
 /** What a job transfers. */
 export type TransferTask = z.infer<typeof transferTaskSchema>;
@@ -51,3 +56,16 @@ export type JobStatus = z.infer<typeof jobStatusSchema>;
 export const transferJobSchema = transferTaskSchema.and(jobStatusSchema);
 
 export type TransferJob = z.infer<typeof transferJobSchema>;
+
+export const QUEUED_STATUS: Omit<JobStatus, 'id'> = {
+  state: 'queued',
+  bytesTotal: 0,
+  bytesDone: 0,
+  checksum: null,
+  errorCode: null,
+  summary: null,
+};
+
+export function isJobRunning({ state }: JobStatus): boolean {
+  return state === 'sending' || state === 'verifying';
+}

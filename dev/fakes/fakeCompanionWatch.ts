@@ -1,0 +1,36 @@
+import { createWatchDataAccess } from '../../apps/watch/src/companion/watchDataAccess';
+import {
+  createWatchData,
+  type WatchData,
+} from '../../apps/watch/src/runtime/watchData';
+import {
+  createWatchCompanion,
+  type WatchCompanion,
+} from '../../src/core/companion/watchCompanion';
+import type { FrameTransport } from '../../src/core/link/frameTransport';
+import {
+  createFakeWatch,
+  type FakeWatch,
+  type FakeWatchOptions,
+} from './fakeWatch';
+
+export interface FakeCompanionWatch extends FakeWatch, WatchData {
+  companion: WatchCompanion;
+}
+
+/** Runs the watch's shipped store and companion on a fake watch, without a user interface. */
+export async function createFakeCompanionWatch({
+  frameTransport,
+  ...options
+}: FakeWatchOptions & {
+  frameTransport: FrameTransport;
+}): Promise<FakeCompanionWatch> {
+  const watch = createFakeWatch(options);
+  const watchData = await createWatchData(watch.services);
+  const companion = await createWatchCompanion(
+    watch.services,
+    frameTransport,
+    createWatchDataAccess(watchData),
+  );
+  return { ...watch, ...watchData, companion };
+}

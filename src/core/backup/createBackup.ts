@@ -1,0 +1,71 @@
+import type { AliasInput } from '../dictionary/aliases';
+import { listEntries } from '../dictionary/groupedTable';
+import type { UserDictionary } from '../dictionary/userDictionary';
+import type { WordInput } from '../dictionary/userWords';
+import type { LanguageCode } from '../languages/languageCodes';
+import type { Preferences } from '../settings/preferences';
+import type { Backup } from './backupFormat';
+
+/** The part of the watch's data that a backup covers. Bigrams are left out, because they reveal sentences. */
+export interface UserData extends Omit<UserDictionary, 'bigrams'> {
+  preferences: Preferences;
+  /** The installed languages, in priority order. */
+  languageOrder: readonly LanguageCode[];
+}
+
+export interface DictionaryEntries {
+  words: readonly WordInput[];
+  aliases: readonly AliasInput[];
+}
+
+export function createBackup(
+  userData: UserData,
+  watchName: string,
+  createdAt: number,
+): Backup {
+  return {
+    createdAt,
+    watchName,
+    words: listEntries(userData.words).map(
+      ({ text, source, frequency, isUserAdded, lastUsedAt }) => ({
+        text,
+        source,
+        frequency,
+        isUserAdded,
+        lastUsedAt,
+      }),
+    ),
+    aliases: [...userData.aliases],
+    hiddenWords: [...userData.hiddenWords],
+    diacritics: [...userData.diacritics],
+    languageOrder: [...userData.languageOrder],
+    preferences: userData.preferences,
+  };
+}
+
+/** Wraps entries from the phone, so that they reach the watch through the restore merge. */
+export function createEntriesBackup(
+  { words, aliases }: DictionaryEntries,
+  createdAt: number,
+): Backup {
+  return {
+    createdAt,
+    watchName: '',
+    words: words.map(({ text, target }) => ({
+      text,
+      source: target,
+      frequency: 1,
+      isUserAdded: true,
+      lastUsedAt: createdAt,
+    })),
+    aliases: aliases.map(({ trigger, replacement }) => ({
+      trigger,
+      replacement,
+      createdAt,
+    })),
+    hiddenWords: [],
+    diacritics: [],
+    languageOrder: [],
+    preferences: {},
+  };
+}

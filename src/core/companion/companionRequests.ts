@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { TRANSFER_REQUESTS } from '../transfer/transferRequests';
+
+/** The requests that the watch answers. Their handlers are in `createWatchCompanion`. */
+export const WATCH_REQUESTS = { ...TRANSFER_REQUESTS };
+
+/** The requests that the phone answers. Their handlers are in `createPhoneCompanion`. */
+export const PHONE_REQUESTS = {
+  /** Strings, because a newer watch can have languages that this phone does not know. */
+  reportLanguages: { params: z.array(z.string()), result: z.null() },
+};

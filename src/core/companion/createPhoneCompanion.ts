@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { createObservable } from '../common/observable';
+import type { ValidationResult } from '../common/validationResult';
+import type { PhoneServices } from '../device/services';
+import { isLanguageCode, LANGUAGE_CODES } from '../languages/languageCodes';
+import { createPhoneLink } from '../link/linkRoles';
+import { createRequestSender, serveRequests } from '../link/requests';
+import { TRANSFER_DIRECTORY } from '../transfer/chunkedFile';
+import { createFileId } from '../transfer/fileId';
+import { getTransferErrorCode } from '../transfer/transferError';
+import {
+  transferJobSchema,
+  type TransferErrorCode,
+} from '../transfer/transferJob';
+import { createTransferQueue } from '../transfer/transferQueue';
+import { createBackupLibrary } from './backupLibrary';
+import { PHONE_REQUESTS, WATCH_REQUESTS } from './companionRequests';
+import { pairWithWatch } from './pairWithWatch';
+import type { PhoneCompanion, PhoneCompanionState } from './phoneCompanion';
+import { runPhoneJob, writeEntriesArchive } from './phoneJobs';
+import { createStoredList, createStoredObservable } from './storedList';
+
+async function captureErrorCode<Value>(
+  operation: () => Promise<Value>,
+): Promise<ValidationResult<Value, TransferErrorCode>> {
+  try {
+    return { isValid: true, value: await operation() };
+  } catch (error) {
+    return { isValid: false, errorCode: getTransferErrorCode(error, 'phone') };
+  }
+}
+
+export async function createPhoneCompanion(
+  services: PhoneServices,
+): Promise<PhoneCompanion> {
+  const { keyValueStorage, fileStorage, frameTransport } = services;
+  const jobs = createStoredObservable(
+    createStoredList(keyValueStorage, 'companion:jobs', transferJobSchema),
+  );
+  const installedLanguages = createStoredObservable(
+    createStoredList(
+      keyValueStorage,
+      'companion:languages',
+      z.enum(LANGUAGE_CODES),
+    ),
+  );
+  const library = createBackupLibrary(services);
+  if (jobs.getValue().length === 0) {
+    await fileStorage.removePath(TRANSFER_DIRECTORY);
+  }
+
+  const link = await createPhoneLink(services, frameTransport);
+  const sendRequest = createRequestSender(link, WATCH_REQUESTS);
+  serveRequests(link, PHONE_REQUESTS, {
+    async reportLanguages(languageCodes) {
+      installedLanguages.setValue(languageCodes.filter(isLanguageCode));
+      return null;
+    },
+  });
+  const queue = createTransferQueue({
+    services,
+    jobs,
+    isConnected: link.isConnected,
+    runJob: run => runPhoneJob({ ...run, fileStorage, sendRequest }, library),
+  });
+  link.onUnpaired(() => {
+    queue.removeJobs(() => true);
+    installedLanguages.setValue([]);
+  });
+
+  function computeState(): PhoneCompanionState {
+    const { peerName, ...linkState } = link.state.getValue();
+    return {
+      ...linkState,
+      watchName: peerName,
+      installedLanguages: installedLanguages.getValue(),
+      jobs: jobs.getValue(),
+      backups: library.backups.getValue(),
+    };
+  }
+
+  const state = createObservable(computeState());
+  for (const source of [
+    link.state,
+    installedLanguages,
+    jobs,
+    library.backups,
+  ]) {
+    source.subscribe(() => state.setValue(computeState()));
+  }
+
+  return {
+    state,
+    requestPermission: link.requestPermission,
+    openBluetoothSettings: () => frameTransport.openBluetoothSettings(),
+    pair: code => pairWithWatch(link, code),
+    cancelPairing: link.cancelConnect,
+    unpair: link.unpair,
+    installPack: languageCode => queue.addJob({ kind: 'pack', languageCode }),
+    downloadBackup: () => queue.addJob({ kind: 'backup' }),
+    restoreBackup: (backupId, { includePreferences }) =>
+      queue.addJob({ kind: 'restore', backupId, includePreferences }),
+    sendEntries: entries =>
+      captureErrorCode(async () => {
+        const jobId = createFileId();
+        await writeEntriesArchive(services, entries, jobId);
+        return queue.addJob(
+          { kind: 'restore', backupId: null, includePreferences: false },
+          jobId,
+        );
+      }),
+    retryJob: queue.retryJob,
+    removeJob: jobId =>
+      queue.removeJobs(job => job.id === jobId && job.state !== 'verifying'),
+    importBackup: file => captureErrorCode(() => library.importFile(file)),
+    deleteBackup(backupId) {
+      queue.removeJobs(
+        job => job.kind === 'restore' && job.backupId === backupId,
+      );
+      return library.deleteBackup(backupId);
+    },
+    dispose: link.dispose,
+  };
+}
