@@ -1,0 +1,12 @@
+import type { PhoneServices } from '../core/device/services';
+import { createPeripheralTransport } from './bluetooth/peripheralTransport';
+import { createDeviceServices } from './deviceServices';
+import { fileExchange } from './storage/fileExchange';
+
+export function createPhoneServices(): PhoneServices {
+  return {
+    ...createDeviceServices('peripheral'),
+    frameTransport: createPeripheralTransport(),
+    fileExchange,
+  };
+}
