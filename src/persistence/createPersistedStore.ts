@@ -17,6 +17,7 @@ import {
 import type { KeyValueStorage } from '../core/storage/keyValueStorage';
 import type { PersistenceOptions } from './persistSlice';
 import { invalidDataFound, storageWriteFailed } from './storageStatusSlice';
+import { createWriteQueue } from './writeQueue';
 
 export type PersistedStore<State> = Store<State> & {
   dispatch: ThunkDispatch<State, undefined, UnknownAction>;
@@ -42,14 +43,23 @@ export async function createPersistedStore<State>({
     PERSIST,
     REHYDRATE,
     FLUSH,
+    storageWriteFailed.type,
     ...throttledActionTypes,
   ];
+  const writeQueue = createWriteQueue(keyValueStorage, () => {
+    store.dispatch(storageWriteFailed());
+  });
   let hasInvalidData = false;
+
+  async function flushStorage(): Promise<void> {
+    await persistor.flush();
+    writeQueue.writePendingValues();
+  }
 
   const flushMiddleware: Middleware = () => next => action => {
     const result = next(action);
     if (isAction(action) && !unflushedActionTypes.includes(action.type)) {
-      persistor.flush();
+      flushStorage();
     }
     return result;
   };
@@ -60,9 +70,7 @@ export async function createPersistedStore<State>({
       onInvalidData: () => {
         hasInvalidData = true;
       },
-      onWriteFailure: () => {
-        store.dispatch(storageWriteFailed());
-      },
+      writeQueue,
     }),
     // The development checks walk the whole state on each action, and log parts of it.
     middleware: getDefaultMiddleware =>
@@ -79,5 +87,5 @@ export async function createPersistedStore<State>({
   if (hasInvalidData) {
     store.dispatch(invalidDataFound());
   }
-  return { ...store, flushStorage: persistor.flush };
+  return { ...store, flushStorage };
 }

@@ -10,12 +10,13 @@ import {
 import type { KeyValueStorage } from '../core/storage/keyValueStorage';
 import { quarantineValue } from '../core/storage/quarantine';
 import type { ParsedSlice, SliceFormat } from './sliceFormat';
+import type { WriteQueue } from './writeQueue';
 
 export interface PersistenceOptions {
   keyValueStorage: KeyValueStorage;
   /** Called if stored data failed validation. */
   onInvalidData: () => void;
-  onWriteFailure: () => void;
+  writeQueue: WriteQueue;
 }
 
 const UNREADABLE_SLICE: ParsedSlice<never> = {
@@ -45,25 +46,18 @@ async function readSlice<State>(
 export function persistSlice<State extends object>(
   reducer: Reducer<State>,
   format: SliceFormat<State>,
-  { keyValueStorage, onInvalidData, onWriteFailure }: PersistenceOptions,
+  { keyValueStorage, onInvalidData, writeQueue }: PersistenceOptions,
 ): Reducer<State> {
   // Stays false if invalid data could not be quarantined, so that it is not overwritten.
   let isWritable = false;
 
-  function writeValue(key: string, value: string): void {
-    if (!isWritable) {
-      throw new Error(`key ${key} holds invalid data that is not quarantined`);
-    }
-    keyValueStorage.setString(key, value);
-  }
-
   const storage: Storage = {
     getItem: async key => keyValueStorage.getString(key),
-    // redux-persist flushes inside a reducer, where `onWriteFailure` must not dispatch.
-    setItem: (key, value) =>
-      Promise.resolve()
-        .then(() => writeValue(key, value))
-        .catch(onWriteFailure),
+    async setItem(key, value) {
+      if (isWritable) {
+        await writeQueue.enqueueValue(key, value);
+      }
+    },
     removeItem: async key => keyValueStorage.removeKey(key),
   };
 

@@ -1,0 +1,23 @@
+import { loadSampleData } from '../../../../dev/preview/sampleData';
+import { quarantineValue } from '../../../../src/core/storage/quarantine';
+import { createTestWatch } from '../../../../test/support/testWatch';
+import { eraseWatchData } from './eraseWatchData';
+
+test('leaves no user text in storage, quarantined copies included', async () => {
+  const { runtime, store, services, memory } = await createTestWatch();
+  await loadSampleData(runtime);
+  await store.flushStorage();
+  quarantineValue(services.keyValueStorage, 'persist:words');
+
+  await eraseWatchData(runtime);
+
+  expect([...memory.values.values()].join()).not.toMatch(/parkrun|omw|hoof|👍/);
+});
+
+test('removes the installed packs', async () => {
+  const { runtime, memory } = await createTestWatch({ languages: ['en'] });
+
+  await eraseWatchData(runtime);
+
+  expect(memory.files.size).toBe(0);
+});

@@ -1,0 +1,162 @@
+import { createDeviceConditions } from '../../../../dev/fakes/deviceConditions';
+import { createDeviceMemory } from '../../../../dev/fakes/deviceMemory';
+import { listEntries } from '../../../../src/core/dictionary/groupedTable';
+import { listQuarantinedKeys } from '../../../../src/core/storage/quarantine';
+import storeVersion1 from '../../../../test/fixtures/watch-store-v1.json';
+import { createWord } from '../../../../test/support/dictionaryFixtures';
+import {
+  createTestWatch,
+  restartTestWatch,
+} from '../../../../test/support/testWatch';
+import { addWord } from './dictionaryThunks';
+import { selectUserWords } from './selectors';
+import { keyboardHidden, wordUsed } from './sharedActions';
+
+const commit = wordUsed({
+  word: createWord('home'),
+  previousWord: 'go',
+  countDelta: 1,
+  usedAt: 0,
+});
+
+function createWatchWithValues(values, options = {}) {
+  const memory = {
+    ...createDeviceMemory(),
+    values: new Map(Object.entries(values)),
+  };
+  return createTestWatch({ memory, ...options });
+}
+
+test('an added word is written at once', async () => {
+  const watch = await createTestWatch();
+
+  await watch.store.dispatch(addWord({ text: 'Nonet', target: 'personal' }));
+
+  const { store } = await restartTestWatch(watch);
+  expect(selectUserWords(store.getState())).toMatchObject([{ text: 'Nonet' }]);
+});
+
+test('a commit causes no immediate write', async () => {
+  const { store, memory } = await createTestWatch();
+  await store.flushStorage();
+
+  await store.dispatch(commit);
+
+  expect(memory.values.get('persist:words')).not.toContain('home');
+});
+
+test('usage counts are written when the keyboard hides', async () => {
+  const watch = await createTestWatch();
+  watch.store.dispatch(commit);
+
+  await watch.store.dispatch(keyboardHidden());
+
+  const { store } = await restartTestWatch(watch);
+  expect(listEntries(store.getState().words)).toMatchObject([
+    { text: 'home', frequency: 1 },
+  ]);
+});
+
+test('a failed write is reported', async () => {
+  const { store, conditions } = await createTestWatch();
+  conditions.isStorageFull = true;
+
+  store.dispatch(addWord({ text: 'Nonet', target: 'personal' }));
+  await store.flushStorage();
+
+  expect(store.getState().storageStatus.hasWriteFailure).toBe(true);
+});
+
+test('a failed write is repeated after space has been freed', async () => {
+  const { store, conditions, memory } = await createTestWatch();
+  conditions.isStorageFull = true;
+  store.dispatch(addWord({ text: 'Nonet', target: 'personal' }));
+  await store.flushStorage();
+  conditions.isStorageFull = false;
+
+  await store.flushStorage();
+
+  expect(memory.values.get('persist:words')).toContain('Nonet');
+});
+
+describe.each([
+  ['truncated JSON', storeVersion1['persist:aliases'].slice(0, 30)],
+  [
+    'an invalid field',
+    storeVersion1['persist:aliases'].replace('trigger', 'other'),
+  ],
+  [
+    'a newer version',
+    storeVersion1['persist:aliases'].replace('version\\":1', 'version\\":2'),
+  ],
+])('stored aliases with %s', (_, storedValue) => {
+  const values = { ...storeVersion1, 'persist:aliases': storedValue };
+
+  test('are quarantined', async () => {
+    const { services, memory } = await createWatchWithValues(values);
+
+    const quarantinedKeys = listQuarantinedKeys(services.keyValueStorage);
+
+    expect(quarantinedKeys.map(key => memory.values.get(key))).toEqual([
+      storedValue,
+    ]);
+  });
+
+  test('are reported', async () => {
+    const { store } = await createWatchWithValues(values);
+
+    expect(store.getState().storageStatus.hasInvalidData).toBe(true);
+  });
+});
+
+test('invalid data that could not be quarantined is not overwritten', async () => {
+  const conditions = { ...createDeviceConditions(), isStorageFull: true };
+  const { store, memory } = await createWatchWithValues(
+    { 'persist:aliases': '{' },
+    { conditions },
+  );
+  conditions.isStorageFull = false;
+
+  await store.flushStorage();
+
+  expect(memory.values.get('persist:aliases')).toBe('{');
+});
+
+test('one invalid word group leaves the other groups readable', async () => {
+  const storedWords = storeVersion1['persist:words'].replace('\\"home\\"', '7');
+
+  const { store } = await createWatchWithValues({
+    'persist:words': storedWords,
+  });
+
+  expect(listEntries(store.getState().words)).toMatchObject([
+    { text: 'Nonet' },
+  ]);
+});
+
+test('opens a version 1 store whole', async () => {
+  const { store } = await createWatchWithValues(storeVersion1);
+  const state = store.getState();
+
+  expect({
+    ...state,
+    words: listEntries(state.words),
+    bigrams: listEntries(state.bigrams),
+  }).toMatchObject({
+    preferences: { defaultMode: 'multitap', multitapTimeoutMs: 1200 },
+    languages: { installed: [{ code: 'en', isEnabled: true }] },
+    words: [
+      { text: 'Nonet', source: 'personal', isUserAdded: true },
+      { text: 'home', source: 'en', frequency: 1 },
+    ],
+    bigrams: [{ previousWord: 'go', text: 'home', count: 1 }],
+    aliases: { entries: [{ trigger: 'xd', replacement: 'xD' }] },
+    hiddenWords: { entries: ['hoof'] },
+    diacritics: {
+      entries: [{ languageCode: 'en', digit: '3', characters: ['é'] }],
+    },
+    recents: { emojis: ['❤️'], translateTargets: ['es'] },
+    setup: { isComplete: true },
+    storageStatus: { hasInvalidData: false },
+  });
+});
