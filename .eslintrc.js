@@ -74,7 +74,9 @@ module.exports = {
       },
     },
     { files: ['test/**'], env: { jest: true, node: true } },
-    restrictImports(['./index.js'], []),
+    // Android describes a text field with bit fields.
+    { files: ['src/native/editor/**'], rules: { 'no-bitwise': 'off' } },
+    restrictImports(['./index.js', 'entry/**'], []),
     restrictImports(['src/**'], [APPS, NATIVE_ADAPTERS]),
     restrictImports(['src/native/**'], [APPS]),
     restrictImports(['src/core/**'], [APPS, NATIVE_ADAPTERS, FRAMEWORKS]),
