@@ -1,9 +1,29 @@
 import { toLetterKey } from '../languages/digitKey';
-import { estimateWords, type LexiconNode } from './model/lexicon';
+import {
+  estimateWords,
+  type LexiconNode,
+  type WordEstimate,
+} from './model/lexicon';
 import type { Candidate, WordContext } from './predictor';
+import { PERSONAL_WORD_BONUS } from './ranking';
 
 /** The count of candidates that the strip shows without scrolling. */
 export const VISIBLE_CANDIDATE_COUNT = 3;
+
+/** The candidates' prior probabilities together weigh as much as this many uses, so three uses outweigh them. */
+const PRIOR_USAGE_COUNT = 3;
+
+/** Returns the user's preference for the word, times the factor by which the context raises its probability. */
+function scoreInContext(
+  { match, probability, priorProbability }: WordEstimate,
+  totalPriorProbability: number,
+): number {
+  const preference =
+    (PRIOR_USAGE_COUNT * priorProbability) / totalPriorProbability +
+    match.usageCount +
+    (match.source === 'personal' ? PERSONAL_WORD_BONUS : 0);
+  return (preference * probability) / priorProbability;
+}
 
 /** Returns the index of the likeliest visible exact match. `lexicon` must be built for `context`. */
 export function chooseHighlight(
@@ -11,15 +31,21 @@ export function chooseHighlight(
   candidates: readonly Candidate[],
   context: WordContext,
 ): number {
-  const exactMatches = candidates
+  const texts = candidates
     .slice(0, VISIBLE_CANDIDATE_COUNT)
-    .filter(candidate => candidate.isExactMatch);
-  if (context.previousWord === null || exactMatches.length < 2) {
+    .filter(candidate => candidate.isExactMatch)
+    .map(candidate => candidate.text);
+  if (context.previousWord === null || texts.length < 2) {
     return 0;
   }
-  const letterKey = toLetterKey(exactMatches[0].digitKey);
-  const indexes = estimateWords(lexicon, letterKey).map(({ match }) =>
-    exactMatches.findIndex(candidate => candidate.text === match.text),
+  const estimates = estimateWords(lexicon, toLetterKey(candidates[0].digitKey));
+  const totalPriorProbability = estimates.reduce(
+    (sum, estimate) => sum + estimate.priorProbability,
+    0,
   );
-  return indexes.find(index => index !== -1) ?? 0;
+  const scores = texts.map(text => {
+    const estimate = estimates.find(({ match }) => match.text === text);
+    return estimate ? scoreInContext(estimate, totalPriorProbability) : 0;
+  });
+  return Math.max(0, scores.indexOf(Math.max(...scores)));
 }

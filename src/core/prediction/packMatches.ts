@@ -42,6 +42,7 @@ export function readPackMatch(
     score: computeScore(zipf / ZIPF_LIMIT, source, weights),
     zipf,
     isOffensive: pack.offensiveWordIndexes.has(wordIndex),
+    usageCount: 0,
     lastUsedAt: 0,
   };
 }

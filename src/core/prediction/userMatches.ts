@@ -48,6 +48,7 @@ function createExactMatch(packs: readonly LanguagePack[], word: Word): Match {
     score: computeScore(frequency + zipf / ZIPF_LIMIT, source, weights),
     zipf,
     isOffensive: pack?.offensiveWordIndexes.has(wordIndex) ?? false,
+    usageCount: frequency,
     lastUsedAt,
   };
 }

@@ -1,24 +1,13 @@
-import { createPredictor } from '../prediction/createPredictor';
 import type { PredictionSources } from '../prediction/predictionSources';
-import type { WordContext } from '../prediction/predictor';
-import type { DecodedWord, TouchDecoder } from './touchDecoder';
+import { decodeSwipe } from './decoding/decodeSwipe';
+import { decodeTaps } from './decoding/decodeTaps';
+import type { TouchDecoder } from './touchDecoder';
 
+/** Does no work until a query, so a new decoder can follow every dictionary change. */
 export function createTouchDecoder(sources: PredictionSources): TouchDecoder {
-  const predictor = createPredictor(sources);
-
-  function decodeDigits(digits: string, context: WordContext): DecodedWord {
-    const candidates = predictor.findCandidates(digits);
-    const highlightedIndex = predictor.chooseHighlightedIndex(
-      candidates,
-      context,
-    );
-    return { digits, candidates, highlightedIndex };
-  }
-
   return {
-    decodeTaps: (taps, context) =>
-      decodeDigits(taps.map(tap => tap.digit).join(''), context),
-    decodeSwipe: (_samples, literalDigits, context) =>
-      decodeDigits(literalDigits, context),
+    decodeTaps: (taps, context) => decodeTaps(sources, taps, context),
+    decodeSwipe: (samples, literalDigits, context) =>
+      decodeSwipe(sources, samples, literalDigits, context),
   };
 }

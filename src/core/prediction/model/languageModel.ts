@@ -31,16 +31,21 @@ export function createLanguageModel(
   const backoffShare = priorCount * probabilityPerBigramUse;
 
   const usageCount = countTableUsage(dictionary.words).total;
-  const probabilityPerUse =
-    (backoffShare * MAX_USAGE_SHARE) / (usageCount + USAGE_PRIOR_COUNT);
-  const packShare = backoffShare - usageCount * probabilityPerUse;
+  const probabilityPerUse = MAX_USAGE_SHARE / (usageCount + USAGE_PRIOR_COUNT);
+  const packShare = 1 - usageCount * probabilityPerUse;
 
   const components = [
-    ...createPackComponents(packs, context, packShare),
+    ...createPackComponents(
+      packs,
+      context,
+      packShare * backoffShare,
+      packShare,
+    ),
     createUserComponent({
       sources,
       bigrams,
       probabilityPerUse,
+      backoffShare,
       probabilityPerBigramUse,
     }),
   ];

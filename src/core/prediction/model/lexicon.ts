@@ -4,7 +4,10 @@ const ZIPF_OF_CERTAINTY = 9;
 
 export interface WordEstimate {
   match: Match;
+  /** P(word | context). */
   probability: number;
+  /** P(word). */
+  priorProbability: number;
 }
 
 /** One letter-key prefix in a trie of words with their probabilities in a context. */
@@ -33,11 +36,12 @@ export function sumEstimates(
   estimates: readonly WordEstimate[],
 ): WordEstimate[] {
   const sums = new Map<string, WordEstimate>();
-  for (const { match, probability } of estimates) {
+  for (const { match, probability, priorProbability } of estimates) {
     const sum = sums.get(match.text);
     sums.set(match.text, {
       match: sum && sum.match.score >= match.score ? sum.match : match,
       probability: probability + (sum?.probability ?? 0),
+      priorProbability: priorProbability + (sum?.priorProbability ?? 0),
     });
   }
   return [...sums.values()].sort(

@@ -48,6 +48,8 @@ interface PackContext {
   successors: Successors;
   /** The pack's share of the whole model. */
   share: number;
+  /** The same without context. */
+  priorShare: number;
 }
 
 /** What one pack knows about the previous word. */
@@ -58,7 +60,7 @@ interface PreviousWordEvidence {
 }
 
 function estimateWord(
-  { pack, weights, successors, share }: PackContext,
+  { pack, weights, successors, share, priorShare }: PackContext,
   wordIndex: number,
   isExactMatch: boolean,
 ): WordEstimate {
@@ -68,7 +70,11 @@ function estimateWord(
     getSuccessorProbability(pack, successors, wordIndex) ||
     successors.backoffProbability * unigram;
   const probability = BIGRAM_WEIGHT * bigram + (1 - BIGRAM_WEIGHT) * unigram;
-  return { match, probability: share * probability };
+  return {
+    match,
+    probability: share * probability,
+    priorProbability: priorShare * unigram,
+  };
 }
 
 class PackLexiconNode implements LexiconNode {
@@ -138,6 +144,7 @@ export function createPackComponents(
   packs: readonly LanguagePack[],
   { previousWord, previousLanguage }: WordContext,
   totalShare: number,
+  totalPriorShare: number,
 ): ModelComponent[] {
   const currentLanguage = previousLanguage ?? packs[0]?.languageCode;
   const languages = packs.map(pack => {
@@ -152,7 +159,13 @@ export function createPackComponents(
     const languageProbability =
       (1 - LANGUAGE_SWITCH_PROBABILITY) * (odds / totalOdds) +
       LANGUAGE_SWITCH_PROBABILITY / packs.length;
-    const share = totalShare * languageProbability;
-    return createPackComponent({ pack, weights, successors, share });
+
+    return createPackComponent({
+      pack,
+      weights,
+      successors,
+      share: totalShare * languageProbability,
+      priorShare: totalPriorShare / packs.length,
+    });
   });
 }

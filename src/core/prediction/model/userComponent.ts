@@ -34,6 +34,8 @@ export interface UserContext {
   /** The words that the user typed after the previous word. */
   bigrams: Group<Bigram>;
   probabilityPerUse: number;
+  /** The share of the model that the user's bigrams leave. */
+  backoffShare: number;
   probabilityPerBigramUse: number;
 }
 
@@ -67,11 +69,13 @@ function estimateWord(
 ): WordEstimate {
   const bigramCount =
     indexBigramCounts(context.bigrams)[word.source]?.get(word.text) ?? 0;
+  const priorProbability = estimateUnigram(context, word);
   return {
     match: getUserMatch(context.sources, word, isExactMatch),
     probability:
-      estimateUnigram(context, word) +
+      priorProbability * context.backoffShare +
       bigramCount * context.probabilityPerBigramUse,
+    priorProbability,
   };
 }
 

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { createWord } from '../../../../test/support/dictionaryFixtures';
+import {
+  createContext,
+  createPack,
+  createSources,
+  listTexts,
+  NO_CONTEXT,
+} from '../../../../test/support/predictionFixtures';
+import { createTouchDecoder } from '../createTouchDecoder';
+import { getKeyCenter } from './keyCost';
+
+const english = createPack(
+  {
+    good: 6,
+    home: 5.7,
+    go: 6,
+    people: 6,
+    "don't": 6,
+    glow: 4,
+    how: 5,
+    ilo: 0,
+    damn: 5,
+    dam: 3,
+    the: 7.7,
+  },
+  { offensiveWords: ['damn'], bigrams: [['go', 'home', 0.2]] },
+);
+
+/** Moves through the key centres without slowing down. A repeated digit is a pause. */
+function createStroke(
+  digits,
+  { samplesPerSegment = 12, segmentMs = 200 } = {},
+) {
+  const centers = [...digits].map(digit => getKeyCenter(Number(digit)));
+  return Array.from(
+    { length: (centers.length - 1) * samplesPerSegment + 1 },
+    (_, index) => {
+      const progress = index / samplesPerSegment;
+      const [from, to] = [
+        centers[Math.floor(progress)],
+        centers[Math.ceil(progress)],
+      ];
+      return {
+        x: from.x + (to.x - from.x) * (progress % 1),
+        y: from.y + (to.y - from.y) * (progress % 1),
+        timeMs: progress * segmentMs,
+      };
+    },
+  );
+}
+
+function decodeSwipe(
+  samples,
+  { literalDigits = '99', dictionary, context = NO_CONTEXT } = {},
+) {
+  const decoder = createTouchDecoder(createSources([english], dictionary));
+  return decoder.decodeSwipe(samples, literalDigits, context);
+}
+
+function decodeTexts(samples, options) {
+  return listTexts(decodeSwipe(samples, options).candidates);
+}
+
+test('skips crossed keys and repeats keys', () => {
+  expect(decodeTexts(createStroke('463'))).toEqual(['good', 'home']);
+});
+
+test('reports the digits of the best word', () => {
+  expect(decodeSwipe(createStroke('463')).digits).toBe('4663');
+});
+
+test.each([
+  ['slow and densely sampled', { samplesPerSegment: 200, segmentMs: 900 }],
+  [
+    'fast and sampled only at its corners',
+    { samplesPerSegment: 1, segmentMs: 50 },
+  ],
+  ['delivered with one timestamp', { segmentMs: 0 }],
+])('decodes a stroke that is %s', (_, options) => {
+  expect(decodeTexts(createStroke('736753', options))[0]).toBe('people');
+});
+
+test.each([
+  ['crosses', '469', 'how'],
+  ['pauses on', '455669', 'glow'],
+])(
+  'tells when the finger %s a key on a straight line',
+  (_, digits, expectedText) => {
+    expect(decodeTexts(createStroke(digits))[0]).toBe(expectedText);
+  },
+);
+
+test.each(['368', '3618'])('finds a contraction on the path %s', digits => {
+  expect(decodeTexts(createStroke(digits))[0]).toBe("don't");
+});
+
+test('orders words by their probability after the previous word', () => {
+  expect(
+    decodeTexts(createStroke('463'), { context: createContext('go') })[0],
+  ).toBe('home');
+});
+
+test('always offers the best exact match of the literal sequence', () => {
+  expect(decodeTexts(createStroke('46'), { literalDigits: '456' })).toContain(
+    'ilo',
+  );
+});
+
+test.each([
+  [
+    'a personal word',
+    { words: [createWord('Zappa', { source: 'personal', isUserAdded: true })] },
+  ],
+  ['an alias trigger', { triggers: ['Zappa'] }],
+])('finds %s', (_, dictionary) => {
+  expect(decodeTexts(createStroke('9272'), { dictionary })[0]).toBe('Zappa');
+});
+
+test('omits an offensive word that is not the literal sequence', () => {
+  expect(decodeTexts(createStroke('326'), { literalDigits: '326' })).toEqual([
+    'dam',
+  ]);
+});
+
+test('falls back to the literal digits when no word fits', () => {
+  const decodedWord = decodeSwipe(createStroke('9797'), {
+    literalDigits: '9797',
+  });
+
+  expect(decodedWord).toMatchObject({ digits: '9797', candidates: [] });
+});
+
+test('gives distinct words for any stroke', () => {
+  const coordinate = fc.double({ min: -1, max: 4, noNaN: true });
+  const sample = fc.record({
+    x: coordinate,
+    y: coordinate,
+    timeMs: fc.nat(3000),
+  });
+
+  fc.assert(
+    fc.property(
+      fc.array(sample, { maxLength: 300, size: 'medium' }),
+      samples => {
+        const texts = decodeTexts(samples);
+
+        expect(texts).toEqual([...new Set(texts)]);
+      },
+    ),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,109 @@
+import type { GridPoint, SwipeSample } from '../touchDecoder';
+
+/** The spacing of path points, in key units. */
+const POINT_SPACING = 0.2;
+
+/** No word needs a longer path. The rest of a longer stroke is ignored. */
+const MAX_POINT_COUNT = 300;
+
+/** Keeps the logarithm of a duration finite when samples share a timestamp. */
+const MIN_DURATION_MS = 4;
+
+/** A pause is measured against the fastest of this many points on each side. */
+const PAUSE_WINDOW = 3;
+
+/** A slowdown up to this natural logarithm of a speed ratio is timing noise. */
+const SLOWDOWN_NOISE = 0.2;
+
+/** This quantile of the points' durations represents the stroke's speed at a key. */
+const KEY_DURATION_QUANTILE = 0.8;
+
+export interface PathPoint extends GridPoint {
+  /** How much slower the finger was here than around here, as a log ratio. 0 except at a speed minimum. */
+  slowdown: number;
+  /** How much faster the finger was here than it typically is at a key, as a log ratio. */
+  speedExcess: number;
+}
+
+export function measureDistance(first: GridPoint, second: GridPoint): number {
+  const x = second.x - first.x;
+  const y = second.y - first.y;
+  return Math.sqrt(x * x + y * y);
+}
+
+function interpolate(
+  from: SwipeSample,
+  to: SwipeSample,
+  fraction: number,
+): SwipeSample {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+    timeMs: from.timeMs + (to.timeMs - from.timeMs) * fraction,
+  };
+}
+
+/** Spaces points evenly, which removes the sample rate and the jitter of a resting finger. */
+function resample(samples: readonly SwipeSample[]): SwipeSample[] {
+  const points = [samples[0]];
+  let point = samples[0];
+  for (let index = 1; index < samples.length; index++) {
+    const to = samples[index];
+    let from = samples[index - 1];
+    while (
+      measureDistance(point, to) > POINT_SPACING &&
+      points.length < MAX_POINT_COUNT
+    ) {
+      const fromDistance = measureDistance(point, from);
+      const fraction =
+        (POINT_SPACING - fromDistance) /
+        (measureDistance(point, to) - fromDistance);
+      point = interpolate(from, to, fraction);
+      points.push(point);
+      from = point;
+    }
+  }
+  return [...points, samples[samples.length - 1]];
+}
+
+/** Returns the logarithm of the time between each point's neighbours. */
+function measureLogDurations(points: readonly SwipeSample[]): number[] {
+  return points.map((point, index) => {
+    const previous = points[index - 1] ?? point;
+    const next = points[index + 1] ?? point;
+    return Math.log(Math.max(MIN_DURATION_MS, next.timeMs - previous.timeMs));
+  });
+}
+
+function measureSlowdown(
+  logDurations: readonly number[],
+  index: number,
+): number {
+  const logDuration = logDurations[index];
+  const isSpeedMinimum =
+    logDuration > logDurations[index - 1] &&
+    logDuration >= logDurations[index + 1];
+  if (!isSpeedMinimum) {
+    return 0;
+  }
+  const before = logDurations.slice(Math.max(0, index - PAUSE_WINDOW), index);
+  const after = logDurations.slice(index + 1, index + 1 + PAUSE_WINDOW);
+  const baseline = Math.max(Math.min(...before), Math.min(...after));
+  return Math.max(0, logDuration - baseline - SLOWDOWN_NOISE);
+}
+
+/** Uses only ratios of speeds, so a fast and a slow stroke give the same path. `samples` is not empty. */
+export function createSwipePath(samples: readonly SwipeSample[]): PathPoint[] {
+  const points = resample(samples);
+  const logDurations = measureLogDurations(points);
+  const keyLogDuration =
+    Float64Array.from(logDurations).sort()[
+      Math.floor(KEY_DURATION_QUANTILE * (points.length - 1))
+    ];
+  return points.map(({ x, y }, index) => ({
+    x,
+    y,
+    slowdown: measureSlowdown(logDurations, index),
+    speedExcess: Math.max(0, keyLogDuration - logDurations[index]),
+  }));
+}
