@@ -22,8 +22,8 @@ export interface RowProps
   extends Omit<HapticPressableProps, 'children' | 'style'> {
   label: string;
   detail?: string;
-  /** Truncates `detail`, for text of the user's that another screen shows in full. */
-  maxDetailLineCount?: number;
+  /** Truncates `label` and `detail`, for text of the user's that another screen shows in full. */
+  maxLineCount?: number;
   icon?: IconName;
   accent?: AccentName;
   variant?: ControlVariant;
@@ -34,7 +34,7 @@ export interface RowProps
 export function Row({
   label,
   detail,
-  maxDetailLineCount,
+  maxLineCount,
   icon,
   accent = 'blue',
   variant = 'default',
@@ -69,13 +69,14 @@ export function Row({
       <View style={styles.texts}>
         <AppText
           android_hyphenationFrequency="normal"
+          numberOfLines={maxLineCount}
           style={[watchTypography.label, { color: colors.label }]}
         >
           {label}
         </AppText>
         {detail !== undefined && (
           <AppText
-            numberOfLines={maxDetailLineCount}
+            numberOfLines={maxLineCount}
             style={[watchTypography.secondary, { color: colors.detail }]}
           >
             {detail}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Paragraph } from '../../components/Paragraph';
+import { Row, type RowProps } from '../../components/Row';
+import {
+  useDialogs,
+  type KeyboardDialogProps,
+} from '../../navigation/useDialogs';
+
+interface TextFieldRowProps
+  extends Pick<RowProps, 'label' | 'variant'>,
+    Pick<KeyboardDialogProps, 'kind'> {
+  value: string;
+  errorMessage?: string;
+  /** Called on every edit, so that leaving the keyboard loses nothing. */
+  onChangeText: (text: string) => void;
+  onSubmit?: (text: string) => void;
+}
+
+/** A field that types with Nonet's own keyboard, even before that is the system keyboard. */
+export function TextFieldRow({
+  label,
+  variant,
+  kind,
+  value,
+  errorMessage,
+  onChangeText,
+  onSubmit = onChangeText,
+}: TextFieldRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { showKeyboard } = useDialogs();
+  const isEmpty = value.trim() === '';
+
+  return (
+    <>
+      <Row
+        aria-label={isEmpty ? label : `${label}, ${value}`}
+        icon="pencil-outline"
+        label={isEmpty ? label : value}
+        detail={isEmpty ? t('settings.form.tapToType') : label}
+        maxLineCount={3}
+        variant={errorMessage ? 'destructive' : variant}
+        onPress={() =>
+          showKeyboard({
+            kind,
+            initialText: value,
+            placeholder: label,
+            onChangeText,
+            onSubmit,
+          })
+        }
+      />
+      {errorMessage !== undefined && (
+        <Paragraph variant="error">{errorMessage}</Paragraph>
+      )}
+    </>
+  );
+}
