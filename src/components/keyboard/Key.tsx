@@ -2,7 +2,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import type { KeyboardLayout, KeyId } from '../../core/touch/keyboardLayout';
 import type { KeyAppearance } from './keyAppearance';
-import type { KeyboardInteraction } from './keyboardInteraction';
+import { getTestId, type KeyboardInteraction } from './keyboardInteraction';
 import {
   computeKeyGeometry,
   getKeyboardScale,
@@ -73,7 +73,7 @@ export function Key({
   return (
     <View
       {...surface.getChildProps({ x: bounds.left, y: bounds.top })}
-      testID={`key-${id}`}
+      testID={getTestId(interaction, `key-${id}`)}
       accessible
       role="button"
       aria-label={accessibilityLabel}

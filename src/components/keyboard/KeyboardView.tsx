@@ -4,6 +4,7 @@ import type { KeyboardSnapshot } from '../../core/input/keyboardSnapshot';
 import type { KeyboardLayout, KeyId } from '../../core/touch/keyboardLayout';
 import { darkColors } from '../../theme/colors';
 import {
+  getTestId,
   NO_INTERACTION,
   type KeyboardInteraction,
 } from './keyboardInteraction';
@@ -35,7 +36,10 @@ export function KeyboardView({
 }: KeyboardViewProps): ReactElement {
   const { width, height } = layout.screen;
   return (
-    <View style={[styles.keyboard, { width, height }]}>
+    <View
+      testID={getTestId(interaction, 'keyboard')}
+      style={[styles.keyboard, { width, height }]}
+    >
       <KeyGrid
         layout={layout}
         mode={snapshot.mode}

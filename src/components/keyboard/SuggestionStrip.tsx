@@ -4,7 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Strip } from '../../core/input/keyboardSnapshot';
 import type { KeyboardLayout } from '../../core/touch/keyboardLayout';
 import type { IconName } from '../Icon';
-import type { KeyboardInteraction, TrailingChip } from './keyboardInteraction';
+import {
+  getTestId,
+  type KeyboardInteraction,
+  type TrailingChip,
+} from './keyboardInteraction';
 import { getKeyboardScale } from './keyGeometry';
 import { StripChip } from './StripChip';
 import {
@@ -70,7 +74,7 @@ export function SuggestionStrip({
       {items.map(({ kind, text, dictionaryText }, index) => (
         <StripChip
           key={index}
-          testID={`suggestion-${index}`}
+          testID={getTestId(interaction, `suggestion-${index}`)}
           text={text}
           icon={kind === 'alias' ? 'lightning-bolt' : undefined}
           aria-label={kind === 'alias' ? t('keyboard.alias', { text }) : text}
@@ -89,6 +93,7 @@ export function SuggestionStrip({
       ))}
       {trailingChip && (
         <StripChip
+          testID={`chip-${trailingChip}`}
           text={trailingText}
           icon={TRAILING_CHIP_ICONS[trailingChip]}
           aria-label={trailingText}

@@ -36,3 +36,11 @@ export const NO_INTERACTION: KeyboardInteraction = {
   longPressWord: ignoreInput,
   pressTrailingChip: ignoreInput,
 };
+
+/** A picture of the keyboard does not take the test IDs of the real one. */
+export function getTestId(
+  interaction: KeyboardInteraction,
+  testId: string,
+): string | undefined {
+  return interaction === NO_INTERACTION ? undefined : testId;
+}

@@ -1,0 +1,60 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NO_INTERACTION } from '../../../../src/components/keyboard/keyboardInteraction';
+import { TextPreview } from '../../../../src/components/keyboard/TextPreview';
+import type { KeyboardSnapshot } from '../../../../src/core/input/keyboardSnapshot';
+import type { KeyboardLayout } from '../../../../src/core/touch/keyboardLayout';
+import { darkColors } from '../../../../src/theme/colors';
+import { SEARCH_AREA_HEIGHT } from './SearchButton';
+
+const VISIBLE_DURATION_MS = 1200;
+
+interface EditToastProps {
+  layout: KeyboardLayout;
+  snapshot: KeyboardSnapshot;
+}
+
+/** Shows the field's text for a moment after each edit, because the panel covers the keyboard's preview. */
+export function EditToast({
+  layout,
+  snapshot,
+}: EditToastProps): ReactElement | null {
+  const { textBefore } = snapshot.preview;
+  const [toast, setToast] = useState({ textBefore, isVisible: false });
+  if (toast.textBefore !== textBefore) {
+    setToast({ textBefore, isVisible: true });
+  }
+
+  useEffect(() => {
+    if (!toast.isVisible) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setToast({ ...toast, isVisible: false }),
+      VISIBLE_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return toast.isVisible ? (
+    <View style={styles.toast}>
+      <TextPreview
+        layout={layout}
+        text={snapshot.preview}
+        hint={snapshot.field.hint}
+        interaction={NO_INTERACTION}
+      />
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    width: '100%',
+    height: SEARCH_AREA_HEIGHT,
+    justifyContent: 'flex-end',
+    backgroundColor: darkColors.background,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,53 @@
+import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
+import type { PanelProps } from './panelProps';
+
+/** Each loads on first use. A panel named after a `KeyboardDestination` opens with that key. */
+const PANELS = {
+  symbols: lazy(async () => ({
+    default: (await import('./SymbolPanel')).SymbolPanel,
+  })),
+  emoji: lazy(async () => ({
+    default: (await import('../../emoji/EmojiPanel')).EmojiPanel,
+  })),
+  addWord: lazy(async () => ({
+    default: (await import('./AddWordPanel')).AddWordPanel,
+  })),
+};
+
+const HideWordPanel = lazy(async () => ({
+  default: (await import('./HideWordPanel')).HideWordPanel,
+}));
+
+type PanelName = keyof typeof PANELS;
+
+export type PanelRoute =
+  | { name: PanelName }
+  | { name: 'hideWord'; word: string };
+
+export function isPanelName(name: string): name is PanelName {
+  return name in PANELS;
+}
+
+function renderPanel(route: PanelRoute, panelProps: PanelProps): ReactElement {
+  if (route.name === 'hideWord') {
+    return <HideWordPanel word={route.word} onClose={panelProps.onClose} />;
+  }
+  const Panel = PANELS[route.name];
+  return <Panel {...panelProps} />;
+}
+
+interface PanelHostProps extends PanelProps {
+  route: PanelRoute | null;
+  /** Shown while `route` is null. */
+  children: ReactNode;
+}
+
+export function PanelHost({
+  route,
+  children,
+  ...panelProps
+}: PanelHostProps): ReactElement {
+  return (
+    <Suspense>{route ? renderPanel(route, panelProps) : children}</Suspense>
+  );
+}

@@ -1,0 +1,60 @@
+import { dragAcrossKeys, getKey, tapKeys } from '../../../e2e/support/keyboard';
+import type { Scene } from '../scene';
+
+function createTypingScene(
+  name: string,
+  options: Scene['options'],
+  keys: string | string[],
+): Scene {
+  return {
+    name,
+    device: 'watch',
+    options,
+    async run({ page, captureScreen }) {
+      await tapKeys(page, keys);
+      await captureScreen(name);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createTypingScene('keyboard-empty', {}, ''),
+  createTypingScene('keyboard-t9', { text: 'Sounds ' }, '4663'),
+  createTypingScene(
+    'keyboard-long-text',
+    { text: 'See you at the main station ' },
+    '866677',
+  ),
+  createTypingScene('keyboard-no-match', { text: 'Hi ' }, '946627'),
+  createTypingScene('keyboard-alias', { data: 'sample', field: 'text' }, '669'),
+  createTypingScene('keyboard-multi-tap', { data: 'sample', text: 'Un caf' }, [
+    'mode',
+    ...'3333',
+  ]),
+  createTypingScene('keyboard-caps-lock', { field: 'note' }, [
+    'shift',
+    ...'43556',
+  ]),
+  createTypingScene('keyboard-numeric', { field: 'date', text: '7:' }, '30'),
+  createTypingScene('keyboard-email', { field: 'email', text: 'hello' }, ''),
+  createTypingScene('keyboard-password', { field: 'password' }, '23456'),
+  createTypingScene(
+    'keyboard-no-language',
+    { data: 'none', field: 'search' },
+    '',
+  ),
+  {
+    name: 'keyboard-touch',
+    device: 'watch',
+    options: { text: 'Back ' },
+    async run({ page, captureScreen }) {
+      await dragAcrossKeys(page, '463');
+      await captureScreen('keyboard-swipe');
+      await page.mouse.up();
+      await tapKeys(page, ['space', ...'7666', 'space']);
+      await getKey(page, '5').hover();
+      await page.mouse.wheel(0, -600);
+      await captureScreen('keyboard-cursor');
+    },
+  },
+];
