@@ -1,5 +1,6 @@
 import { createEmitter } from '../../src/core/common/emitter';
 import { createObservable } from '../../src/core/common/observable';
+import { subscribeToAbort } from '../../src/core/link/abortSignals';
 import type {
   BluetoothState,
   FrameConnection,
@@ -45,7 +46,7 @@ export interface FakeTransportPair {
 
 interface Endpoint {
   listener: FrameListener;
-  resolve(connection: FrameConnection): void;
+  onConnected(connection: FrameConnection): void;
 }
 
 type Endpoints = Record<LinkSide, Endpoint>;
@@ -143,8 +144,8 @@ export function createFakeTransportPair(): FakeTransportPair {
     } else if (watch && phone) {
       pendingEndpoints = {};
       connectedEndpoints = { watch, phone };
-      watch.resolve(createConnection('watch', connectedEndpoints));
-      phone.resolve(createConnection('phone', connectedEndpoints));
+      watch.onConnected(createConnection('watch', connectedEndpoints));
+      phone.onConnected(createConnection('phone', connectedEndpoints));
     }
   }
 
@@ -161,15 +162,19 @@ export function createFakeTransportPair(): FakeTransportPair {
       openBluetoothSettings: async () => setBluetoothState(side, 'on'),
       openConnection: (listener, signal) =>
         new Promise((resolve, reject) => {
-          const endpoint = { listener, resolve };
-          signal.addEventListener('abort', () => {
-            if (pendingEndpoints[side] === endpoint) {
+          const isCurrent = transports[side] === transport;
+          const unsubscribe = subscribeToAbort(signal, () => {
+            if (pendingEndpoints[side]?.listener === listener) {
               delete pendingEndpoints[side];
             }
             reject(new Error('openConnection was aborted'));
           });
-          if (transports[side] === transport) {
-            pendingEndpoints[side] = endpoint;
+          function onConnected(connection: FrameConnection): void {
+            unsubscribe();
+            resolve(connection);
+          }
+          if (isCurrent && !signal.aborted) {
+            pendingEndpoints[side] = { listener, onConnected };
             updateConnection();
           }
         }),

@@ -85,7 +85,8 @@ export function checkEntryLimits({
   }
 }
 
-function normalizeWord(word: BackupWord, index: number): BackupWord {
+/** Returns null for an invalid usage count, which must not cost the user a whole backup. */
+function normalizeWord(word: BackupWord, index: number): BackupWord | null {
   if (word.isUserAdded && word.source === 'alias') {
     throw new BackupError(
       'damagedBackup',
@@ -100,6 +101,9 @@ function normalizeWord(word: BackupWord, index: number): BackupWord {
   // word whose custom diacritics have been removed.
   if (result.errorCode === 'wordHasNoLetterKey') {
     return { ...word, text: normalizeText(word.text) };
+  }
+  if (!word.isUserAdded) {
+    return null;
   }
   throw new BackupError(
     'damagedBackup',
@@ -158,7 +162,7 @@ export function parseBackup(text: string): Backup {
   checkEntryLimits(backup);
   return {
     ...backup,
-    words: backup.words.map(normalizeWord),
+    words: backup.words.map(normalizeWord).filter(word => word !== null),
     aliases: backup.aliases.map(normalizeAlias),
   };
 }

@@ -36,11 +36,12 @@ export async function createBluetoothAccess(
     );
   }
 
-  /** Android ends the process when a permission is revoked, so only a grant needs detecting. */
   async function refreshStatus(): Promise<void> {
-    if (await permissions.isGranted('bluetooth')) {
-      updateStatus({ permissionStatus: 'granted' });
-    }
+    const isGranted = await permissions.isGranted('bluetooth');
+    // Only a request tells 'blocked' from 'denied'.
+    const missingStatus =
+      status.getValue().permissionStatus === 'blocked' ? 'blocked' : 'denied';
+    updateStatus({ permissionStatus: isGranted ? 'granted' : missingStatus });
     updateStatus({ bluetoothState: await transport.getBluetoothState() });
   }
 

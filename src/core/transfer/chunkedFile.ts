@@ -78,12 +78,14 @@ export async function appendFileChunk(
   await fileStorage.appendChunk(file.path, bytes);
 }
 
+/** Removes a file that does not match, so that Retry starts from zero. */
 export async function verifyChecksum(
   fileStorage: FileStorage,
   { path, checksum }: ChunkedFile,
 ): Promise<void> {
   const actualChecksum = await fileStorage.computeSha256(path);
   if (actualChecksum !== checksum) {
+    await fileStorage.removePath(path);
     throw new TransferError(
       'checksumMismatch',
       `${path} has checksum ${actualChecksum}, expected ${checksum}`,

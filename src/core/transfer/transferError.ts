@@ -4,7 +4,7 @@ import { transferErrorCodeSchema, type TransferErrorCode } from './transferJob';
 
 export class TransferError extends CodedError<TransferErrorCode> {}
 
-/** `device` is where `error` was caught. Only the watch raises the transfer errors that arrive as a `RemoteError`. */
+/** `device` is where `error` was caught. A `RemoteError` comes from the watch. */
 export function getTransferErrorCode(
   error: unknown,
   device: 'watch' | 'phone',
