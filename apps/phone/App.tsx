@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../src/components/AppText';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PhoneNavigator } from './src/navigation/PhoneNavigator';
 import { PhoneProvider } from './src/runtime/PhoneProvider';
 import type { PhoneRuntime } from './src/runtime/phoneRuntime';
 
@@ -8,9 +11,15 @@ interface AppProps {
 }
 
 export function App({ runtime }: AppProps): ReactElement {
+  const isDark = useColorScheme() === 'dark';
   return (
-    <PhoneProvider runtime={runtime}>
-      <AppText>Nonet</AppText>
-    </PhoneProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <PhoneProvider runtime={runtime}>
+          <PhoneNavigator />
+        </PhoneProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

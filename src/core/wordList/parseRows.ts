@@ -28,17 +28,26 @@ function detectDelimiter(text: string): string {
   ) {
     return ' ';
   }
-  const lineCounts = new Map([[DEFAULT_DELIMITER, 0]]);
+  const lineCounts = new Map<string, number>();
   for (const line of lines) {
     const delimiter = DELIMITER_PATTERN.exec(line)?.[0];
     if (delimiter) {
       lineCounts.set(delimiter, (lineCounts.get(delimiter) ?? 0) + 1);
     }
   }
-  const [[mostCommonDelimiter]] = [...lineCounts].sort(
+  const [mostCommonEntry] = [...lineCounts].sort(
     ([, firstCount], [, secondCount]) => secondCount - firstCount,
   );
-  return mostCommonDelimiter;
+  return mostCommonEntry?.[0] ?? DEFAULT_DELIMITER;
+}
+
+/** Papa Parse reads a quote as text if a space precedes it, as in the hand-typed `sig, "Bye, Ana"`. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const linePattern = new RegExp(
+    `^([^"\n${delimiter}]*[${delimiter}]) +(".*")$`,
+    'gm',
+  );
+  return text.replace(linePattern, '$1$2');
 }
 
 /** Splits plain or CSV text into its non-blank rows. */
@@ -46,10 +55,11 @@ export function parseRows(fileText: string): Row[] {
   const text = fileText
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_CHARACTER_PATTERN, '');
+  const delimiter = detectDelimiter(text);
   const rows: Row[] = [];
   let lineNumber = 1;
   const config = {
-    delimiter: detectDelimiter(text),
+    delimiter,
     chunkSize: CHUNK_LENGTH,
     step: ({ data, errors }: Papa.ParseStepResult<string[]>) => {
       if (errors.length > 0) {
@@ -66,7 +76,7 @@ export function parseRows(fileText: string): Row[] {
       lineNumber += data.join('').split('\n').length;
     },
   };
-  Papa.parse(text, config);
+  Papa.parse(removeSpacesBeforeQuotes(text, delimiter), config);
   return rows;
 }
 

@@ -1,12 +1,16 @@
 import type { i18n as I18n } from 'i18next';
+import { createPhoneCompanion } from '../../../../src/core/companion/createPhoneCompanion';
+import type { PhoneCompanion } from '../../../../src/core/companion/phoneCompanion';
 import type { PhoneServices } from '../../../../src/core/device/services';
 import { createI18n } from '../../../../src/localization/createI18n';
 import { createPhoneStore, type PhoneStore } from '../store/phoneStore';
+import { removeSentEntries } from './removeSentEntries';
 
 export interface PhoneRuntime {
   services: PhoneServices;
   store: PhoneStore;
   i18n: I18n;
+  companion: PhoneCompanion;
 }
 
 export async function createPhoneRuntime(
@@ -18,5 +22,9 @@ export async function createPhoneRuntime(
     getSelectedLanguage: () => store.getState().preferences.uiLanguage,
     subscribe: store.subscribe,
   });
-  return { services, store, i18n };
+  const companion = await createPhoneCompanion(services);
+  for (const source of [store, companion.state]) {
+    source.subscribe(() => removeSentEntries(store, companion));
+  }
+  return { services, store, i18n, companion };
 }

@@ -1,6 +1,5 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../../../src/core/storage/keyValueStorage';
-import type { WordList } from '../../../../src/core/wordList/wordList';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -19,11 +18,15 @@ import {
   preferencesSlice,
   type PhonePreferences,
 } from './preferencesSlice';
-import { UNSENT_LIST_FORMAT, unsentListSlice } from './unsentListSlice';
+import {
+  UNSENT_LIST_FORMAT,
+  unsentListSlice,
+  type UnsentList,
+} from './unsentListSlice';
 
 export interface PhoneState {
   preferences: PhonePreferences;
-  unsentList: WordList;
+  unsentList: UnsentList;
   storageStatus: StorageStatus;
 }
 

@@ -1,5 +1,9 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import type { Alias } from '../../../../src/core/dictionary/aliases';
+import { z } from 'zod';
+import {
+  getAliasId,
+  type Alias,
+} from '../../../../src/core/dictionary/aliases';
 import type { WordInput } from '../../../../src/core/dictionary/userWords';
 import {
   getListWordId,
@@ -11,10 +15,19 @@ import {
   type SliceFormat,
 } from '../../../../src/persistence/sliceFormat';
 
-export const UNSENT_LIST_FORMAT: SliceFormat<WordList> = {
+const unsentListSchema = wordListSchema.extend({
+  /** The job that is sending a copy of the list. Its entries stay listed until it is done. */
+  transfer: z
+    .object({ jobId: z.string(), wordList: wordListSchema })
+    .nullable(),
+});
+
+export type UnsentList = z.infer<typeof unsentListSchema>;
+
+export const UNSENT_LIST_FORMAT: SliceFormat<UnsentList> = {
   key: 'unsentList',
   version: 1,
-  parseState: createSchemaParser(wordListSchema),
+  parseState: createSchemaParser(unsentListSchema),
 };
 
 /** Without `previous`, `entry` is new. */
@@ -34,7 +47,7 @@ function excludeEntries<Entry>(
   return entries.filter(entry => !excludedKeys.has(getKey(entry)));
 }
 
-const initialState: WordList = { words: [], aliases: [] };
+const initialState: UnsentList = { words: [], aliases: [], transfer: null };
 
 /**
  * The words and aliases that have not reached the watch yet, newest first.
@@ -62,22 +75,30 @@ export const unsentListSlice = createSlice({
         ...excludeEntries(current(state).aliases, [previous], getAliasKey),
       ];
     },
-    entriesImported(state, { payload }: PayloadAction<WordList>) {
+    entriesAdded(state, { payload }: PayloadAction<WordList>) {
       const { words, aliases } = current(state);
-      return {
-        words: payload.words.concat(words),
-        aliases: payload.aliases.concat(aliases),
-      };
+      state.words = excludeEntries(payload.words, words, getListWordId).concat(
+        words,
+      );
+      state.aliases = excludeEntries(payload.aliases, aliases, alias =>
+        getAliasId(alias.trigger),
+      ).concat(aliases);
     },
     entriesRemoved(state, { payload }: PayloadAction<WordList>) {
       const { words, aliases } = current(state);
-      return {
-        words: excludeEntries(words, payload.words, getListWordId),
-        aliases: excludeEntries(aliases, payload.aliases, getAliasKey),
-      };
+      state.words = excludeEntries(words, payload.words, getListWordId);
+      state.aliases = excludeEntries(aliases, payload.aliases, getAliasKey);
+    },
+    transferChanged(state, { payload }: PayloadAction<UnsentList['transfer']>) {
+      state.transfer = payload;
     },
   },
 });
 
-export const { wordSaved, aliasSaved, entriesImported, entriesRemoved } =
-  unsentListSlice.actions;
+export const {
+  wordSaved,
+  aliasSaved,
+  entriesAdded,
+  entriesRemoved,
+  transferChanged,
+} = unsentListSlice.actions;

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../../../src/theme/spacing';
+import { IconButton } from './IconButton';
+import { PhoneText } from './PhoneText';
+import { StorageNotice } from './StorageNotice';
+
+interface ScreenProps {
+  title: string;
+  /** Replaces the Back button. */
+  headerIcon?: ReactNode;
+  headerAction?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Covers the screen and hides it from accessibility services. */
+  dialog?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerIcon,
+  headerAction,
+  footer,
+  dialog,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    // An edge-to-edge window is not resized for the keyboard, so Android needs padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View aria-hidden={Boolean(dialog)} style={[styles.fill, safeAreaStyle]}>
+        <View style={styles.header}>
+          {headerIcon ?? (
+            <IconButton
+              icon="arrow-left"
+              color="text"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          )}
+          <PhoneText role="heading" variant="title" style={styles.fill}>
+            {title}
+          </PhoneText>
+          {headerAction}
+        </View>
+        <StorageNotice />
+        {children}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+      {dialog}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 60,
+    padding: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  StackNavigationProp,
+  StackScreenProps,
+} from '@react-navigation/stack';
+import type { Alias } from '../../../../src/core/dictionary/aliases';
+import type { WordInput } from '../../../../src/core/dictionary/userWords';
+import type {
+  HelpSectionId,
+  HelpTopicId,
+} from '../../../../src/core/help/helpTopics';
+import type { Help } from '../../../../src/core/help/loadHelp';
+
+export type EntryKind = 'words' | 'aliases';
+
+export type PhoneRoutes = {
+  Home: undefined;
+  Pair: undefined;
+  Watch: undefined;
+  LanguagePacks: undefined;
+  Backup: undefined;
+  Words: { kind: EntryKind };
+  WordForm: { word?: WordInput };
+  AliasForm: { alias?: Alias };
+  Import: undefined;
+  Help: undefined;
+  HelpArticle: {
+    sectionId: HelpSectionId;
+    topicId: HelpTopicId;
+    article: Help['articles'][HelpTopicId];
+  };
+  InterfaceLanguage: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof PhoneRoutes> = StackScreenProps<
+  PhoneRoutes,
+  Name
+>;
+
+export function usePhoneNavigation(): StackNavigationProp<PhoneRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { NO_INTERACTION } from '../../../../../src/components/keyboard/keyboardInteraction';
+import { KeyboardView } from '../../../../../src/components/keyboard/KeyboardView';
+import { createObservable } from '../../../../../src/core/common/observable';
+import { computeKeyboardLayout } from '../../../../../src/core/touch/keyboardLayout';
+import { WatchFace } from '../../components/WatchFace';
+import { TYPING_FRAMES } from './typingFrames';
+
+const SCREEN_SIZE = 180;
+const FRAME_DURATION_MS = 280;
+const LAYOUT = computeKeyboardLayout({
+  shape: 'round',
+  width: SCREEN_SIZE,
+  height: SCREEN_SIZE,
+});
+
+/** The watch's own keyboard view, typing one word when it appears and on each press. */
+export function KeyboardPreview(): ReactElement {
+  const { t } = useTranslation();
+  const [frameIndex, setFrameIndex] = useState(0);
+  const { snapshot, pressedKeys } = TYPING_FRAMES[frameIndex];
+  const interaction = useMemo(
+    () => ({ ...NO_INTERACTION, pressedKeys: createObservable(pressedKeys) }),
+    [pressedKeys],
+  );
+
+  useEffect(() => {
+    if (frameIndex === TYPING_FRAMES.length - 1) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setFrameIndex(frameIndex + 1),
+      FRAME_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [frameIndex]);
+
+  return (
+    <Pressable
+      role="img"
+      aria-label={t('phone.home.previewLabel')}
+      onPress={() => setFrameIndex(0)}
+    >
+      <WatchFace size={SCREEN_SIZE}>
+        <View aria-hidden style={styles.keyboard}>
+          <KeyboardView
+            layout={LAYOUT}
+            snapshot={snapshot}
+            interaction={interaction}
+          />
+        </View>
+      </WatchFace>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  keyboard: { pointerEvents: 'none' },
+});

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toSearchTerms } from '../../../../../src/core/emoji/searchTerms';
+import {
+  useLanguageList,
+  type LanguageListItem,
+} from '../../../../../src/hooks/useLanguageList';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
+import { StateMessage } from '../../components/StateMessage';
+import { ConnectionNotice } from '../../components/transfer/ConnectionNotice';
+import { isJobActive } from '../../components/transfer/JobRow';
+import { KeepOpenHint } from '../../components/transfer/KeepOpenHint';
+import { useCompanionState } from '../../hooks/useCompanionState';
+import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+import { PackRow } from './PackRow';
+
+function searchLanguages(
+  languages: LanguageListItem[],
+  query: string,
+): LanguageListItem[] {
+  const queryTerms = toSearchTerms(query);
+  return languages.filter(({ code, name, translatedName = '' }) =>
+    toSearchTerms(`${code} ${name} ${translatedName}`).includes(queryTerms),
+  );
+}
+
+export function LanguagePacksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { fileStorage } = usePhoneRuntime().services;
+  const { installedLanguages, jobs } = useCompanionState();
+  const [query, setQuery] = useState('');
+  const languages = searchLanguages(useLanguageList(fileStorage), query);
+
+  function renderRows({
+    isInstalled,
+  }: {
+    isInstalled: boolean;
+  }): ReactElement[] {
+    return languages
+      .filter(({ code }) => installedLanguages.includes(code) === isInstalled)
+      .map(language => (
+        <PackRow
+          key={language.code}
+          language={language}
+          isInstalled={isInstalled}
+        />
+      ));
+  }
+
+  return (
+    <Screen
+      title={t('phone.packs.title')}
+      footer={jobs.some(isJobActive) && <KeepOpenHint />}
+    >
+      <ScrollContent>
+        <ConnectionNotice />
+        <SearchField
+          label={t('phone.packs.search')}
+          query={query}
+          onChange={setQuery}
+        />
+        <RowGroup title={t('phone.packs.installedSection')}>
+          {renderRows({ isInstalled: true })}
+        </RowGroup>
+        <RowGroup title={t('phone.packs.availableSection')}>
+          {renderRows({ isInstalled: false })}
+        </RowGroup>
+        {languages.length === 0 && (
+          <StateMessage
+            icon="magnify"
+            accent="gray"
+            title={t('phone.packs.noMatch')}
+            message={t('phone.packs.noMatchHint')}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

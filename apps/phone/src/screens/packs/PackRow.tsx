@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../../../src/components/Icon';
+import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
+import { formatFileSize } from '../../../../../src/localization/formatters';
+import { Button } from '../../components/Button';
+import { LanguageBadge } from '../../components/LanguageBadge';
+import { ListRow } from '../../components/ListRow';
+import { JobRow } from '../../components/transfer/JobRow';
+import { useCompanionState } from '../../hooks/useCompanionState';
+import type { LanguageListItem } from '../../hooks/useLanguageList';
+import { usePalette } from '../../hooks/usePalette';
+import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+
+interface PackRowProps {
+  language: LanguageListItem;
+  isInstalled: boolean;
+}
+
+export function PackRow({
+  language: { code, name, translatedName },
+  isInstalled,
+}: PackRowProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { companion } = usePhoneRuntime();
+  const { jobs, watchName } = useCompanionState();
+  const packJob = jobs.find(
+    job =>
+      job.kind === 'pack' && job.languageCode === code && job.state !== 'done',
+  );
+  const badge = <LanguageBadge languageCode={code} />;
+
+  if (packJob) {
+    return <JobRow job={packJob} title={name} leading={badge} />;
+  }
+  const size = formatFileSize(getBundledPack(code).archiveSize, t);
+  return (
+    <ListRow
+      title={name}
+      subtitle={translatedName ? `${translatedName} · ${size}` : size}
+      leading={badge}
+      trailing={
+        isInstalled ? (
+          <View
+            accessible
+            role="img"
+            aria-label={t('phone.packs.installed', { language: name })}
+          >
+            <Icon name="check-circle" size={24} color={palette.accents.green} />
+          </View>
+        ) : (
+          <Button
+            variant="tonal"
+            isCompact
+            label={t('common.install')}
+            accessibilityLabel={t('phone.packs.install', { language: name })}
+            isDisabled={watchName === null}
+            onPress={() => companion.installPack(code)}
+            style={styles.install}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  install: { maxWidth: '45%', paddingHorizontal: 14 },
+});
