@@ -47,7 +47,7 @@ export interface KeyboardController {
   selectStripItem: (index: number) => void;
 
   insertSymbol: (symbol: string) => void;
-  /** Inserts an emoji, a transcript or a translation after the selection. */
+  /** Inserts an emoji, a transcript or a translation in place of the selection. */
   insertText: (text: string) => void;
   /** Replaces the pending word with a word that the user has just saved. */
   insertAddedWord: (word: WordKey) => void;
@@ -60,7 +60,7 @@ export interface KeyboardController {
    */
   replaceText: (captured: CapturedText, text: string) => Promise<boolean>;
 
-  /** Commits the pending word first. A negative count moves left. */
+  /** Commits the pending word first. A negative count moves left. The first step collapses a selection. */
   moveCursor: (graphemeCount: number) => void;
   /** Moves the highlight while a word or character is pending, else the cursor. */
   rotateCrown: (stepCount: number) => void;

@@ -1,4 +1,5 @@
 import type { ScreenShape } from '../device/watchHardware';
+import type { DigitKeyId } from './gesture';
 import {
   getRectCenter,
   GRID_KEY_IDS,
@@ -82,6 +83,16 @@ export function findNearestGridKey(
 ): GridKeyId {
   const { x, y } = toGridPoint(layout, point);
   return GRID_KEY_IDS[toGridIndex(y) * GRID_SIZE + toGridIndex(x)];
+}
+
+/** Key 0 also takes the points below it, so that a swipe may overshoot. */
+export function findNearestDigitKey(
+  layout: KeyboardLayout,
+  point: Point,
+): DigitKeyId {
+  const { left, top, width } = layout.keys[0];
+  const isOnZero = point.y > top && point.x > left && point.x < left + width;
+  return isOnZero ? '0' : findNearestGridKey(layout, point);
 }
 
 function computeDistanceToRect({ x, y }: Point, rect: Rect): number {

@@ -1,0 +1,54 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { Observable } from '../../../../src/core/common/observable';
+import type { InputEnvironment } from '../../../../src/core/input/reducer/inputState';
+import { createPredictor } from '../../../../src/core/prediction/createPredictor';
+import { createTouchDecoder } from '../../../../src/core/touch/createTouchDecoder';
+import type { PackLibrary } from '../packs/packLibrary';
+import {
+  selectEnabledLanguageCodes,
+  selectUserDictionary,
+} from '../store/selectors';
+import type { WatchState, WatchStore } from '../store/watchStore';
+
+export type PackSource = Pick<PackLibrary, 'getOpenPacks'>;
+
+/** Changes with the preferences, the languages and the user dictionary, and with no other state. */
+export function observeInputEnvironment(
+  store: WatchStore,
+  packSource: PackSource,
+): Observable<InputEnvironment> {
+  const selectEnvironment = createSelector(
+    [
+      (state: WatchState) => state.preferences,
+      selectEnabledLanguageCodes,
+      selectUserDictionary,
+      () => packSource.getOpenPacks().packs,
+    ],
+    (preferences, languageCodes, dictionary, packs): InputEnvironment => ({
+      preferences,
+      languageCodes,
+      hasPacks: packs.length > 0,
+      dictionary,
+      predictor: createPredictor({ packs, dictionary }),
+      touchDecoder: createTouchDecoder({ packs, dictionary }),
+    }),
+    { memoize: lruMemoize },
+  );
+
+  function getValue(): InputEnvironment {
+    return selectEnvironment(store.getState());
+  }
+
+  return {
+    getValue,
+    subscribe(listener) {
+      let environment = getValue();
+      return store.subscribe(() => {
+        if (getValue() !== environment) {
+          environment = getValue();
+          listener(environment);
+        }
+      });
+    },
+  };
+}

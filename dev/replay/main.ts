@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { replayLines } from './replayLines';
+
+async function replayFile(filePath: string | undefined): Promise<void> {
+  if (filePath === undefined) {
+    throw new Error('Usage: npm run --silent replay -- FILE');
+  }
+  // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
+  const jsonLines = await readFile(
+    resolve(process.env.INIT_CWD ?? '', filePath),
+    'utf8',
+  );
+  await replayLines(jsonLines, console.log);
+}
+
+/** redux-persist cannot stop its write timers, which would keep the process running. */
+function exitAfterOutput(exitCode: number): void {
+  process.stdout.write('', () => process.exit(exitCode));
+}
+
+replayFile(process.argv[2]).then(
+  () => exitAfterOutput(0),
+  (error: Error) =>
+    process.stderr.write(`${error.message}\n`, () => exitAfterOutput(1)),
+);

@@ -1,0 +1,89 @@
+import type { Strip, StripItem } from '../keyboardSnapshot';
+import { isSentenceStart, isWordCharacter } from '../textBoundaries';
+import { getTextAfter, hasSelection } from './editing';
+import { canPredict, getMode } from './inputMode';
+import type { InputState, WordOption } from './inputState';
+import { getShift } from './shift';
+import { getTextBeforeNextWord } from './spacing';
+import { getWordContext } from './wordContext';
+import { createWordOptions, removeDuplicateOptions } from './wordOptions';
+
+/** Shown in 123 mode in a field for prose. */
+const NUMERIC_SYMBOLS = [':', '.', ',', '-', '+', '€', '$', '£', '%', '/'];
+
+function createCharacterItem(text: string): StripItem {
+  return { kind: 'character', text, dictionaryText: null };
+}
+
+function createWordItem({ text, candidate }: WordOption): StripItem {
+  return candidate?.source === 'alias'
+    ? { kind: 'alias', text, dictionaryText: null }
+    : { kind: 'word', text, dictionaryText: candidate?.text ?? null };
+}
+
+function createWordStrip(
+  state: InputState,
+  options: readonly WordOption[],
+  highlightedIndex: number | null,
+): Strip {
+  return {
+    items: options.map(createWordItem),
+    highlightedIndex: options.length > 0 ? highlightedIndex : null,
+    trailingChip: state.policy.allowsLearning ? 'addWord' : null,
+  };
+}
+
+function predictNextWords(state: InputState): WordOption[] {
+  const textBefore = getTextBeforeNextWord(state);
+  const canStartWord =
+    (textBefore.endsWith(' ') || isSentenceStart(textBefore)) &&
+    !hasSelection(state) &&
+    !isWordCharacter(getTextAfter(state).charAt(0));
+  if (!canStartWord) {
+    return [];
+  }
+  const candidates = state.environment.predictor.predictNextWords(
+    getWordContext(state, textBefore),
+  );
+  return removeDuplicateOptions(
+    createWordOptions(state, candidates, [getShift(state)]),
+  );
+}
+
+function createIdleStrip(state: InputState): Strip {
+  const mode = getMode(state);
+  const symbols =
+    state.policy.stripSymbols ?? (mode === 'numeric' ? NUMERIC_SYMBOLS : null);
+  if (symbols) {
+    return {
+      items: symbols.map(createCharacterItem),
+      highlightedIndex: null,
+      trailingChip: null,
+    };
+  }
+  if (!canPredict(state)) {
+    return {
+      items: [],
+      highlightedIndex: null,
+      trailingChip: 'installLanguage',
+    };
+  }
+  return createWordStrip(state, predictNextWords(state), null);
+}
+
+export function createStrip(state: InputState): Strip {
+  const { word, cycle } = state;
+  if (cycle) {
+    const items = cycle.options.map(option =>
+      createCharacterItem(option.character),
+    );
+    return {
+      items,
+      highlightedIndex: cycle.highlightedIndex,
+      trailingChip: null,
+    };
+  }
+  return word
+    ? createWordStrip(state, word.options, word.highlightedIndex)
+    : createIdleStrip(state);
+}

@@ -1,0 +1,71 @@
+import { getCustomDigits } from '../../dictionary/diacritics';
+import { getCharacterDigit, PUNCTUATION_DIGIT } from '../../languages/digitKey';
+import type { LanguageCode } from '../../languages/languageCodes';
+import { capitalizeWord, toUpperCase } from '../../languages/letterCase';
+import type { Candidate } from '../../prediction/predictor';
+import type { ShiftState } from '../keyboardSnapshot';
+import type { InputState, WordOption } from './inputState';
+import { getWordLanguage } from './wordContext';
+
+export function isLetterDigit(digit: string): boolean {
+  return digit !== '0' && digit !== PUNCTUATION_DIGIT;
+}
+
+export function getDigit(
+  { environment }: InputState,
+  character: string,
+): string {
+  return getCharacterDigit(
+    character,
+    getCustomDigits(environment.dictionary.diacritics),
+  );
+}
+
+/** `shifts` has one entry per typed letter. A final 'lock' extends to the rest of `text`. */
+export function applyShifts(
+  state: InputState,
+  text: string,
+  shifts: readonly ShiftState[],
+  language: LanguageCode,
+): string {
+  const completionShift = shifts[shifts.length - 1] === 'lock' ? 'lock' : 'off';
+  let letterIndex = 0;
+  let result = '';
+  for (const character of shifts[0] === 'once'
+    ? capitalizeWord(text, language)
+    : text) {
+    const isLetter = isLetterDigit(getDigit(state, character));
+    const shift = isLetter ? shifts[letterIndex++] ?? completionShift : 'off';
+    result += shift === 'off' ? character : toUpperCase(character, language);
+  }
+  return result;
+}
+
+export function createWordOptions(
+  state: InputState,
+  candidates: readonly Candidate[],
+  shifts: readonly ShiftState[],
+): WordOption[] {
+  const hasCapitals = shifts.some(shift => shift !== 'off');
+  return candidates.map(candidate => ({
+    candidate,
+    text: hasCapitals
+      ? applyShifts(
+          state,
+          candidate.text,
+          shifts,
+          getWordLanguage(state, candidate),
+        )
+      : candidate.text,
+  }));
+}
+
+/** Shift can make two words equal, as with "essen" and "Essen". */
+export function removeDuplicateOptions(
+  options: readonly WordOption[],
+): WordOption[] {
+  const texts = options.map(option => option.text);
+  return options.filter(
+    (option, index) => texts.indexOf(option.text) === index,
+  );
+}
