@@ -1,7 +1,12 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Finds Chromium through CHROMIUM_PATH or PATH. */
 export function getChromiumLaunchOptions(): LaunchOptions {

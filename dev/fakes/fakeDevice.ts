@@ -21,6 +21,7 @@ export interface FakeDeviceOptions {
   memory?: DeviceMemory;
   conditions?: DeviceConditions;
   languageTags?: readonly string[];
+  isForeground?: MutableObservable<boolean>;
 }
 
 export interface FakeDevice {
@@ -39,6 +40,7 @@ export function createFakeDevice(
     memory = createDeviceMemory(),
     conditions = createDeviceConditions(),
     languageTags = ['en-US'],
+    isForeground = createObservable(true),
   }: FakeDeviceOptions,
 ): FakeDevice {
   const fileStorage = createFakeFileStorage(
@@ -46,7 +48,6 @@ export function createFakeDevice(
     conditions,
     readAsset,
   );
-  const isForeground = createObservable(true);
   const counters = { screenLockCount: 0, appSettingsOpenCount: 0 };
 
   const services: DeviceServices = {

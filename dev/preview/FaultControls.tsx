@@ -7,6 +7,7 @@ const SLOW_LINK_BYTES_PER_SECOND = 40_000;
 
 export function FaultControls({
   conditions,
+  isForeground,
   transports,
 }: PreviewEnvironment): ReactElement {
   return (
@@ -34,6 +35,9 @@ export function FaultControls({
         label="Bluetooth permission denied"
         onChange={isDenied => {
           conditions.permissions.bluetooth = isDenied ? 'blocked' : 'granted';
+          // On Android a permission changes while the app is in the background.
+          isForeground.setValue(false);
+          isForeground.setValue(true);
         }}
       />
       <Checkbox

@@ -6,6 +6,7 @@ import {
   createWatchRuntime,
   type WatchRuntime,
 } from '../../apps/watch/src/runtime/watchRuntime';
+import type { MutableObservable } from '../../src/core/common/observable';
 import type { FrameTransport } from '../../src/core/link/frameTransport';
 import type { DeviceConditions } from '../fakes/deviceConditions';
 import type { FakeTransportPair } from '../fakes/fakeFrameTransport';
@@ -21,6 +22,7 @@ import { loadEnglishData, loadSampleData } from './sampleData';
 /** The fakes that outlive a reinstall of either app. */
 export interface PreviewEnvironment {
   conditions: DeviceConditions;
+  isForeground: MutableObservable<boolean>;
   transports: FakeTransportPair;
   editor: FakeTextEditor;
 }
@@ -32,7 +34,7 @@ export interface PreviewWatch extends FakeWatch {
 }
 
 export async function startPreviewWatch(
-  { conditions, transports, editor }: PreviewEnvironment,
+  { conditions, isForeground, transports, editor }: PreviewEnvironment,
   { language, data }: PreviewOptions,
 ): Promise<PreviewWatch> {
   const memory = await loadBrowserMemory('watch');
@@ -41,6 +43,7 @@ export async function startPreviewWatch(
     readAsset: readAssetFromServer,
     memory,
     conditions,
+    isForeground,
     languageTags: [language],
   });
   const runtime = await createWatchRuntime(watch.services);
@@ -58,13 +61,14 @@ export async function startPreviewWatch(
 }
 
 export async function startPreviewPhone(
-  { conditions, transports }: PreviewEnvironment,
+  { conditions, isForeground, transports }: PreviewEnvironment,
   { language }: PreviewOptions,
 ): Promise<PhoneRuntime> {
   const { services } = createFakePhone({
     readAsset: readAssetFromServer,
     memory: await loadBrowserMemory('phone'),
     conditions,
+    isForeground,
     languageTags: [language],
     frameTransport: transports.createTransport('phone'),
   });

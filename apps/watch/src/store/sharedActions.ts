@@ -1,8 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { UserData } from '../../../../src/core/backup/createBackup';
 import type { WordUsage } from '../../../../src/core/dictionary/learning';
-import type { UserDictionary } from '../../../../src/core/dictionary/userDictionary';
 import type { LanguageCode } from '../../../../src/core/languages/languageCodes';
-import type { Preferences } from '../../../../src/core/settings/preferences';
 
 // Actions that more than one slice handles.
 
@@ -22,10 +21,4 @@ export const languageRemoved = createAction<{
 }>('languages/removed');
 
 /** The result of merging a backup into the watch's data. */
-export interface RestoredData extends Omit<UserDictionary, 'bigrams'> {
-  preferences: Preferences;
-  /** Installed languages that it omits keep their order, after the others. */
-  languageOrder: readonly LanguageCode[];
-}
-
-export const backupRestored = createAction<RestoredData>('backup/restored');
+export const backupRestored = createAction<UserData>('backup/restored');
