@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { createObservable } from '../../src/core/common/observable';
 import { createDeviceConditions } from '../fakes/deviceConditions';
 import { createFakeTransportPair } from '../fakes/fakeFrameTransport';
 import { createFakeTextEditor } from '../fakes/fakeTextEditor';
@@ -17,6 +18,7 @@ const options = parsePreviewOptions(window.location.search);
 
 const environment: PreviewEnvironment = {
   conditions: createDeviceConditions(),
+  isForeground: createObservable(true),
   transports: createFakeTransportPair(),
   editor: createFakeTextEditor({
     initialText: options.text,
