@@ -9,7 +9,7 @@ import { LanguageBadge } from '../../components/LanguageBadge';
 import { ListRow } from '../../components/ListRow';
 import { JobRow } from '../../components/transfer/JobRow';
 import { useCompanionState } from '../../hooks/useCompanionState';
-import type { LanguageListItem } from '../../hooks/useLanguageList';
+import type { LanguageListItem } from '../../../../../src/hooks/useLanguageList';
 import { usePalette } from '../../hooks/usePalette';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
 

@@ -1,0 +1,47 @@
+import { createPhoneScene } from '../phoneScene';
+
+export const scenes = [
+  createPhoneScene('phone-unpaired', async (phone, { page, captureScreen }) => {
+    await page.getByTestId('phone').getByText('gone').waitFor();
+    await captureScreen('home-unpaired');
+    await phone.pressText('phone.packs.title');
+    await captureScreen('packs-unpaired');
+    await phone.pressButton('common.back');
+    await phone.pressText('phone.backup.title');
+    await captureScreen('backup-unpaired');
+    await phone.pressButton('phone.pair.title');
+    await page.getByLabel('Bluetooth off').check();
+    await captureScreen('pair-bluetooth-off');
+    await page.getByLabel('Bluetooth permission denied').check();
+    await page.getByLabel('Bluetooth off').uncheck();
+    await captureScreen('pair-permission');
+  }),
+  createPhoneScene('phone-pairing', async (phone, { page, captureScreen }) => {
+    const code = await phone.readPairingCode();
+    await phone.pressButton('phone.pair.title');
+    await phone.fillField('phone.pair.codeLabel', '4829');
+    await captureScreen('pair');
+    await page.getByLabel('Link lost').check();
+    await phone.fillField(
+      'phone.pair.codeLabel',
+      code === '482913' ? '482914' : '482913',
+    );
+    await phone.pressButton('phone.pair.submit');
+    await captureScreen('pair-searching');
+    await page.getByLabel('Link lost').uncheck();
+    await phone.getText('phone.pair.errors.wrongCode').waitFor();
+    await captureScreen('pair-wrong-code');
+    await phone.fillField('phone.pair.codeLabel', code);
+    await phone.pressButton('phone.pair.submit');
+    await phone.getText('phone.pair.successHint').waitFor();
+    await captureScreen('pair-success');
+    await phone.pressButton('common.done');
+    await captureScreen('home');
+    await page.getByLabel('Link lost').check();
+    await captureScreen('home-not-connected');
+    await phone.pressText('phone.connection.notConnected');
+    await captureScreen('watch-not-connected');
+    await phone.pressText('phone.watch.unpair');
+    await captureScreen('watch-unpair');
+  }),
+];
