@@ -12,7 +12,7 @@ export const MAX_CUSTOM_CHARACTER_COUNT = 20;
 const ACCENTED_LETTERS: Record<LetterDigit, string> = {
   2: 'áàâäãåāăąæçćč',
   3: 'éèêëēėęěẽďđð',
-  4: 'íìîïīįığģħ',
+  4: 'íìîïīįığģ',
   5: 'łľĺļķĵ',
   6: 'ñńňņóòôöõøőōœ',
   7: 'ßśšşșřŕ',

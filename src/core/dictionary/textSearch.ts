@@ -25,8 +25,9 @@ function foldCharacter(character: string): string {
   return foldedCharacter;
 }
 
+/** Text without a letter or digit, such as ":)", keeps its punctuation. */
 function foldText(text: string): string {
-  return text.replace(/[^a-z]/g, foldCharacter);
+  return text.replace(/[^a-z]/g, foldCharacter) || text.trim();
 }
 
 function createTextSearch<Entry>(

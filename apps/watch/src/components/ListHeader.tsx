@@ -8,7 +8,7 @@ import { BackButton } from './BackButton';
 import { Clock } from './Clock';
 import { useWatchScreen } from './useWatchScreen';
 
-const TITLE_WIDTH_RATIOS = { round: 0.66, square: 0.9 };
+const TITLE_WIDTH_RATIOS = { round: 0.7, square: 0.9 };
 
 export interface ListHeaderProps {
   /** Shown under the clock. */
@@ -47,10 +47,11 @@ export function ListHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', paddingTop: spacing.sm },
+  header: { alignItems: 'center', paddingTop: 6 },
   title: {
     ...watchTypography.title,
-    marginVertical: spacing.xs,
+    marginTop: spacing.xs / 2,
+    marginBottom: spacing.xs,
     color: darkColors.text,
     textAlign: 'center',
   },

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../src/components/AppText';
 import type { IconName } from '../../../../src/components/Icon';
 import { IconCircle } from '../../../../src/components/IconCircle';
+import { useFontScale } from '../../../../src/components/keyboard/textWidth';
 import { darkColors, type AccentName } from '../../../../src/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
-import {
-  MAX_FONT_SCALE,
-  watchTypography,
-} from '../../../../src/theme/typography';
+import { watchTypography } from '../../../../src/theme/typography';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import { HapticPressable, type HapticPressableProps } from './HapticPressable';
 import { ROW_RADIUS } from './rimGeometry';
@@ -42,7 +40,7 @@ export function Row({
   trailing,
   ...pressableProps
 }: RowProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const hasIconSpace =
     useWatchScreen().width / fontScale >= MIN_SCREEN_WIDTH_FOR_ICON_SP;
   const colors = CONTROL_COLORS[variant];

@@ -66,12 +66,10 @@ export function ScalingCell({
         outputRange: keyframes.map(keyframe => keyframe[property]),
         extrapolate: 'clamp',
       });
+    const scale = interpolateProperty('scale');
     return {
-      opacity: interpolateProperty('opacity'),
-      transform: [
-        { translateY: interpolateProperty('translateY') },
-        { scale: interpolateProperty('scale') },
-      ],
+      opacity: scale,
+      transform: [{ translateY: interpolateProperty('translateY') }, { scale }],
     };
   }, [screen, scrollOffset, top, height]);
 

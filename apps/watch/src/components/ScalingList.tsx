@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Animated, StyleSheet, View, type FlatList } from 'react-native';
 import { darkColors } from '../../../../src/theme/colors';
+import { ListFooter } from './ListFooter';
 import { ListHeader, type ListHeaderProps } from './ListHeader';
 import { getListInset } from './rimGeometry';
 import { ScalingCell, ScrollMetricsContext } from './ScalingCell';
@@ -15,8 +16,6 @@ import { ScrollDecorations } from './ScrollDecorations';
 import { useListScroll } from './useListScroll';
 import { useWatchScreen } from './useWatchScreen';
 
-/** Lets the last row scroll up to where the screen is wide enough for it. */
-const END_PADDING_RATIOS = { round: 0.24, square: 0.05 };
 const INITIAL_ROW_COUNT = 14;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 9;
@@ -50,7 +49,6 @@ export function ScalingList<Item>({
   const leadingRows = Children.toArray(children).filter(isValidElement);
   const rowCount = leadingRows.length + items.length;
   const rowIndexes = useMemo(() => [...Array(rowCount).keys()], [rowCount]);
-  const endPadding = screen.height * END_PADDING_RATIOS[screen.shape];
 
   function getRow(index: number): ReactElement | null {
     const itemIndex = index - leadingRows.length;
@@ -72,9 +70,7 @@ export function ScalingList<Item>({
           }
           ListHeaderComponent={<ListHeader {...headerProps} />}
           ListHeaderComponentStyle={isCentered && styles.stretched}
-          ListFooterComponent={
-            <View style={!footer && { height: endPadding }}>{footer}</View>
-          }
+          ListFooterComponent={<ListFooter {...metrics}>{footer}</ListFooter>}
           ListFooterComponentStyle={styles.footer}
           contentContainerStyle={[
             styles.stretched,

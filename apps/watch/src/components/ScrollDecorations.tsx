@@ -6,7 +6,7 @@ import type { ScrollMetrics } from './ScalingCell';
 import { ScrollIndicator } from './ScrollIndicator';
 import { useWatchScreen } from './useWatchScreen';
 
-const FADE_HEIGHT_RATIOS = { round: 0.2, square: 0.08 };
+const FADE_HEIGHT_RATIOS = { round: 0.17, square: 0.08 };
 
 function Fade({ height }: { height: number }): ReactElement {
   const gradientId = useId();
@@ -14,7 +14,7 @@ function Fade({ height }: { height: number }): ReactElement {
     <Svg width="100%" height={height}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.3" stopColor={darkColors.background} />
+          <Stop offset="0.15" stopColor={darkColors.background} />
           <Stop offset="1" stopColor={darkColors.background} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -38,7 +38,10 @@ export const ScrollDecorations = memo(
       extrapolate: 'clamp',
     });
     const bottomOpacity = scrollOffset.interpolate({
-      inputRange: [maxScrollOffset - fadeHeight, maxScrollOffset],
+      inputRange: [
+        maxScrollOffset - fadeHeight,
+        maxScrollOffset - fadeHeight / 2,
+      ],
       outputRange: [1, 0],
       extrapolate: 'clamp',
     });

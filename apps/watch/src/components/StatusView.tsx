@@ -20,7 +20,7 @@ export interface StatusViewProps extends Omit<ListHeaderProps, 'title'> {
   title: string;
   message?: string;
   action?: ButtonAction;
-  /** Rows between the message and the action, such as a `PillButton`. */
+  /** Secondary actions, such as a `PillButton`. */
   children?: ReactNode;
 }
 
@@ -36,22 +36,33 @@ export function StatusView({
   children,
   ...headerProps
 }: StatusViewProps): ReactElement {
-  const iconSize = useIsSmallScreen() || children ? 32 : 44;
+  const isSmallScreen = useIsSmallScreen();
+  const iconSize = isSmallScreen || children ? 32 : 44;
+  const hasIconSpace = !(isSmallScreen && message && children);
   const color = darkColors.accents[accent];
   return (
     <ScalingList
       {...headerProps}
       title={screenTitle}
       isCentered
-      footer={action && <EdgeButton {...action} />}
+      footer={
+        action && (
+          <>
+            {children}
+            <EdgeButton {...action} />
+          </>
+        )
+      }
     >
       <View style={styles.summary} aria-live="polite">
         {isLoading && <ActivityIndicator size={iconSize} color={color} />}
-        {icon && <IconCircle name={icon} size={iconSize} color={color} />}
+        {icon && hasIconSpace && (
+          <IconCircle name={icon} size={iconSize} color={color} />
+        )}
         <Paragraph variant="title">{title}</Paragraph>
         {message !== undefined && <Paragraph>{message}</Paragraph>}
       </View>
-      {children}
+      {!action && children}
     </ScalingList>
   );
 }

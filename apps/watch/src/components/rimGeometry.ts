@@ -9,8 +9,7 @@ const RIM_CLEARANCE_DP = 4;
 const MAX_FITTED_HEIGHT_RATIO = 0.36;
 const SAMPLE_COUNT = 8;
 const SCALE_STEP = 0.01;
-const MIN_SCALE = 0.6;
-const MIN_OPAQUE_SCALE = 0.9;
+const MIN_SCALE = 0.64;
 
 /** The extent of a row within the list's content, in dp. */
 export interface RowFrame {
@@ -22,7 +21,6 @@ export interface RimKeyframe {
   scrollOffset: number;
   scale: number;
   translateY: number;
-  opacity: number;
 }
 
 /** Returns the horizontal padding of a list in dp. */
@@ -52,7 +50,7 @@ function findFittingScale(
 
 /**
  * Returns keyframes, by ascending `scrollOffset`, that shrink a row just enough
- * to keep it inside a round screen, and fade it out where it no longer fits.
+ * to keep it inside a round screen, down to `MIN_SCALE`.
  */
 export function computeRimKeyframes(
   screen: WatchScreen,
@@ -68,22 +66,17 @@ export function computeRimKeyframes(
   for (let sample = 1; sample <= SAMPLE_COUNT; sample++) {
     const edgeDistance = sample * sampleSpacing - fittedHeight / 2;
     const scale = findFittingScale(screen, fittedHeight, edgeDistance);
-    const opacity = Math.min(
-      1,
-      (scale - MIN_SCALE) / (MIN_OPAQUE_SCALE - MIN_SCALE),
-    );
+
     const edgeShift = ((1 - scale) * row.height) / 2;
     keyframes.unshift({
       scrollOffset: row.top - screenRadius - edgeDistance,
       translateY: -edgeShift,
       scale,
-      opacity,
     });
     keyframes.push({
       scrollOffset: row.top + row.height - screenRadius + edgeDistance,
       translateY: edgeShift,
       scale,
-      opacity,
     });
   }
   return keyframes;

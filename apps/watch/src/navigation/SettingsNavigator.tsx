@@ -29,6 +29,7 @@ import { InstallScreen } from '../screens/languages/InstallScreen';
 import { LanguageScreen } from '../screens/languages/LanguageScreen';
 import { LanguagesScreen } from '../screens/languages/LanguagesScreen';
 import { InterfaceLanguageScreen } from '../screens/preferences/InterfaceLanguageScreen';
+import { MultitapTimeoutScreen } from '../screens/preferences/MultitapTimeoutScreen';
 import { PreferencesScreen } from '../screens/preferences/PreferencesScreen';
 import { PrivacyScreen } from '../screens/preferences/PrivacyScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
@@ -101,6 +102,10 @@ export function SettingsNavigator(): ReactElement {
               component={DiacriticOrderScreen}
             />
             <Stack.Screen name="Preferences" component={PreferencesScreen} />
+            <Stack.Screen
+              name="MultitapTimeout"
+              component={MultitapTimeoutScreen}
+            />
             <Stack.Screen name="Pairing" component={PairingScreen} />
             <Stack.Screen
               name="InterfaceLanguage"

@@ -1,12 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { IsSwipingContext } from '../components/HapticPressable';
 import { useWatchScreen } from '../components/useWatchScreen';
 
 const ACTIVATION_DISTANCE_DP = 14;
 const DISMISS_DISTANCE_RATIO = 0.33;
 /** A fling counts as the distance that it would cover in this time. */
 const FLING_PROJECTION_SECONDS = 0.1;
+const RETURN_DURATION_MS = 300;
 
 interface SwipeBackProps {
   testID: string;
@@ -22,11 +24,13 @@ export function SwipeBack({
 }: SwipeBackProps): ReactElement {
   const { width } = useWatchScreen();
   const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const gesture = usePanGesture({
     testID,
     activeOffsetX: ACTIVATION_DISTANCE_DP,
     failOffsetY: [-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP],
+    onActivate: () => setIsSwiping(true),
     onUpdate: event => translateX.setValue(Math.max(0, event.translationX)),
     onDeactivate: event => {
       const distance =
@@ -37,8 +41,9 @@ export function SwipeBack({
       // The screen stays if it has unsaved text, so it always returns to its position.
       Animated.timing(translateX, {
         toValue: 0,
+        duration: RETURN_DURATION_MS,
         useNativeDriver: true,
-      }).start();
+      }).start(() => setIsSwiping(false));
     },
   });
 
@@ -52,7 +57,7 @@ export function SwipeBack({
         <Animated.View
           style={[styles.fill, { opacity, transform: [{ translateX }] }]}
         >
-          {children}
+          <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
         </Animated.View>
       </View>
     </GestureDetector>

@@ -26,6 +26,7 @@ export type RouteParams = {
   DiacriticPicker: Omit<DiacriticMap, 'characters'>;
   DiacriticOrder: Omit<DiacriticMap, 'characters'>;
   Preferences: undefined;
+  MultitapTimeout: undefined;
   Pairing: undefined;
   InterfaceLanguage: undefined;
   Privacy: undefined;

@@ -103,6 +103,7 @@ export function ReorderableRow({
     >
       <GestureDetector gesture={gesture}>
         <View
+          testID="drag-handle"
           accessible
           role="button"
           aria-label={t('settings.reorder.handle', { name })}

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../../src/components/AppText';
 import { getCustomCharacters } from '../../../../../src/core/dictionary/diacritics';
 import {
   LETTER_DIGITS,
   type LetterDigit,
 } from '../../../../../src/core/languages/digitKey';
 import { getLanguage } from '../../../../../src/core/languages/languages';
+import { darkColors } from '../../../../../src/theme/colors';
+import { spacing } from '../../../../../src/theme/spacing';
+import { fonts } from '../../../../../src/theme/typography';
 import { Row } from '../../components/Row';
 import { ScalingList } from '../../components/ScalingList';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,8 +35,7 @@ export function DiacriticKeysScreen({
           ...keyMap[digit],
           ...characters,
         ].join(', ')}
-        icon={`numeric-${digit}`}
-        accent="violet"
+        leading={<AppText style={styles.digit}>{digit}</AppText>}
         label={keyMap[digit].join(' ')}
         detail={characters.length > 0 ? `+ ${characters.join(' ')}` : undefined}
         onPress={() =>
@@ -45,3 +49,12 @@ export function DiacriticKeysScreen({
     <ScalingList title={name} items={LETTER_DIGITS} renderItem={renderKey} />
   );
 }
+
+const styles = StyleSheet.create({
+  digit: {
+    paddingHorizontal: spacing.xs,
+    fontFamily: fonts.semiBold,
+    fontSize: 20,
+    color: darkColors.accents.violet,
+  },
+});

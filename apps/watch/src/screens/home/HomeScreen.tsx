@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         onPress={() => navigation.navigate('Aliases')}
       />
       <Row
-        icon="alphabetical-variant"
+        icon="format-letter-case"
         accent="violet"
         label={t('settings.diacritics.title')}
         onPress={() => navigation.navigate('Diacritics')}

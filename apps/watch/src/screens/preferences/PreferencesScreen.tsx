@@ -1,24 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  INPUT_MODES,
-  MAX_MULTITAP_TIMEOUT_MS,
-  MIN_MULTITAP_TIMEOUT_MS,
-} from '../../../../../src/core/settings/preferences';
+import { INPUT_MODES } from '../../../../../src/core/settings/preferences';
+import { Row } from '../../components/Row';
 import { ScalingList } from '../../components/ScalingList';
 import { ToggleRow } from '../../components/ToggleRow';
+import type { ScreenProps } from '../../navigation/routes';
 import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import { SelectRow } from '../common/SelectRow';
-
-const TIMEOUT_OPTIONS_MS = [
-  MIN_MULTITAP_TIMEOUT_MS,
-  500,
-  800,
-  1000,
-  1500,
-  MAX_MULTITAP_TIMEOUT_MS,
-];
 
 const TOGGLE_NAMES = [
   'haptics',
@@ -27,7 +16,9 @@ const TOGGLE_NAMES = [
   'contextPrediction',
 ] as const;
 
-export function PreferencesScreen(): ReactElement {
+export function PreferencesScreen({
+  navigation,
+}: ScreenProps<'Preferences'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useWatchDispatch();
   const preferences = useWatchSelector(state => state.preferences);
@@ -41,16 +32,12 @@ export function PreferencesScreen(): ReactElement {
         formatValue={mode => t(`settings.preferences.modes.${mode}`)}
         onChange={defaultMode => dispatch(preferencesChanged({ defaultMode }))}
       />
-      <SelectRow
+      <Row
         label={t('settings.preferences.multitapTimeout')}
-        value={preferences.multitapTimeoutMs}
-        options={TIMEOUT_OPTIONS_MS}
-        formatValue={timeoutMs =>
-          t('settings.preferences.seconds', { seconds: timeoutMs / 1000 })
-        }
-        onChange={multitapTimeoutMs =>
-          dispatch(preferencesChanged({ multitapTimeoutMs }))
-        }
+        detail={t('settings.preferences.seconds', {
+          seconds: preferences.multitapTimeoutMs / 1000,
+        })}
+        onPress={() => navigation.navigate('MultitapTimeout')}
       />
       {TOGGLE_NAMES.map(name => (
         <ToggleRow

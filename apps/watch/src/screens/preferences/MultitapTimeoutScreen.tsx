@@ -1,0 +1,64 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_MULTITAP_TIMEOUT_MS,
+  MIN_MULTITAP_TIMEOUT_MS,
+} from '../../../../../src/core/settings/preferences';
+import { RingValue } from '../../companion/RingValue';
+import { ControlGroup } from '../../components/ControlGroup';
+import { IconButton } from '../../components/IconButton';
+import { Paragraph } from '../../components/Paragraph';
+import { ProgressRing } from '../../components/ProgressRing';
+import { useCrown } from '../../runtime/useCrown';
+import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
+
+const STEP_MS = 100;
+const CROWN_STEP_DP = 40;
+
+export function MultitapTimeoutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useWatchDispatch();
+  const timeoutMs = useWatchSelector(
+    state => state.preferences.multitapTimeoutMs,
+  );
+  const crownRemainder = useRef(0);
+  const title = t('settings.preferences.multitapTimeout');
+
+  function changeTimeout(stepCount: number): void {
+    const multitapTimeoutMs = Math.max(
+      MIN_MULTITAP_TIMEOUT_MS,
+      Math.min(MAX_MULTITAP_TIMEOUT_MS, timeoutMs + stepCount * STEP_MS),
+    );
+    if (multitapTimeoutMs !== timeoutMs) {
+      dispatch(preferencesChanged({ multitapTimeoutMs }));
+    }
+  }
+
+  useCrown(distance => {
+    const totalDistance = crownRemainder.current + distance;
+    crownRemainder.current = totalDistance % CROWN_STEP_DP;
+    changeTimeout(Math.trunc(totalDistance / CROWN_STEP_DP));
+  });
+
+  return (
+    <ProgressRing progress={timeoutMs / MAX_MULTITAP_TIMEOUT_MS} label={title}>
+      <Paragraph variant="title">{title}</Paragraph>
+      <RingValue aria-live="polite">
+        {t('settings.preferences.seconds', { seconds: timeoutMs / 1000 })}
+      </RingValue>
+      <ControlGroup>
+        <IconButton
+          icon="minus"
+          label={t('settings.preferences.shorter')}
+          onPress={() => changeTimeout(-1)}
+        />
+        <IconButton
+          icon="plus"
+          label={t('settings.preferences.longer')}
+          onPress={() => changeTimeout(1)}
+        />
+      </ControlGroup>
+    </ProgressRing>
+  );
+}

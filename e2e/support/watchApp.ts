@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
+import { parsePreviewOptions } from '../../dev/preview/previewOptions';
+import { createI18n } from '../../src/localization/createI18n';
+import { getElementCenter } from './keyboard';
+
+const DRAG_STEP_COUNT = 8;
+const SWIPE_DISTANCE_PX = 160;
+
+async function translateKey(page: Page, key: ParseKeys) {
+  const { language } = parsePreviewOptions(new URL(page.url()).search);
+  const i18n = await createI18n({
+    deviceLanguageTags: [],
+    getSelectedLanguage: () => language,
+    subscribe: () => () => {},
+  });
+  return i18n.t(key);
+}
+
+/** Finds a control of the focused screen by its label, without the detail that may follow it. */
+export function getControl(page: Page, label: string) {
+  const selector = `[aria-label=${JSON.stringify(
+    label,
+  )}], [aria-label^=${JSON.stringify(`${label}, `)}]`;
+  return page
+    .getByTestId('watch')
+    .locator(`:is(${selector}):not([aria-hidden="true"] *)`);
+}
+
+/** Presses the controls with these strings in turn, in the preview's language. */
+export async function pressControls(page: Page, ...keys: ParseKeys[]) {
+  for (const key of keys) {
+    await getControl(page, await translateKey(page, key)).click();
+  }
+}
+
+export async function rotateCrown(page: Page, wheelDelta: number) {
+  await page.getByTestId('watch').hover();
+  await page.mouse.wheel(0, wheelDelta);
+}
+
+export async function swipeBack(page: Page) {
+  const { x, y } = await getElementCenter(page.getByTestId('watch'));
+  await page.mouse.move(x - SWIPE_DISTANCE_PX / 2, y);
+  await page.mouse.down();
+  await page.mouse.move(x + SWIPE_DISTANCE_PX / 2, y, {
+    steps: DRAG_STEP_COUNT,
+  });
+  await page.mouse.up();
+}
+
+/** Drags the handle of one row onto that of another, and leaves the mouse button down. */
+export async function dragRow(page: Page, fromIndex: number, toIndex: number) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(fromIndex).hover();
+  const { x, y } = await getElementCenter(handles.nth(toIndex));
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: DRAG_STEP_COUNT });
+}
+
+/** Ticks a box in the preview's stand-in for the system keyboard settings, and returns to the app. */
+export async function changeSystemSetting(
+  page: Page,
+  label: 'Nonet enabled' | 'Nonet selected',
+) {
+  await page.getByLabel(label).click();
+  await page.getByRole('button', { name: 'Return to app' }).click();
+}
