@@ -58,7 +58,7 @@ function restrictImports(files, patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'android/', '!.*.js'],
+  ignorePatterns: ['build/', '/android/', '!.*.js'],
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],
