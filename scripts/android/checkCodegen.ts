@@ -11,11 +11,10 @@ const SCHEMA_PATH = `${OUTPUT_DIRECTORY}/schema.json`;
 function generateSpecs(): void {
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  runNodeScript('@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js', [
-    '--platform=android',
-    SCHEMA_PATH,
-    codegenConfig.jsSrcsDir,
-  ]);
+  runNodeScript(
+    '@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
+    ['--platform=android', SCHEMA_PATH, codegenConfig.jsSrcsDir],
+  );
   runNodeScript('react-native/scripts/generate-specs-cli.js', [
     '--platform=android',
     `--schemaPath=${SCHEMA_PATH}`,
@@ -34,7 +33,9 @@ function listFiles(directory: string, extension: string): string[] {
 function checkSpec(specPath: string, kotlinSources: string[]): string[] {
   const specName = basename(specPath, '.java');
   const projectSource = kotlinSources.join('\n');
-  const moduleSource = kotlinSources.find(source => source.includes(`${specName}(`));
+  const moduleSource = kotlinSources.find(source =>
+    source.includes(`${specName}(`),
+  );
   if (moduleSource === undefined) {
     return [`${specName}: no Kotlin class extends it`];
   }
@@ -42,12 +43,16 @@ function checkSpec(specPath: string, kotlinSources: string[]): string[] {
     return [`${specName}: no application class registers its module`];
   }
   const specSource = readFileSync(specPath, 'utf8');
-  return findSpecMismatches(specSource, moduleSource, projectSource).map(mismatch => `${specName}: ${mismatch}`);
+  return findSpecMismatches(specSource, moduleSource, projectSource).map(
+    mismatch => `${specName}: ${mismatch}`,
+  );
 }
 
 generateSpecs();
 const specPaths = listFiles(`${OUTPUT_DIRECTORY}/java`, '.java');
-const sources = listFiles('android/app/src', '.kt').map(path => readFileSync(path, 'utf8'));
+const sources = listFiles('android/app/src', '.kt').map(path =>
+  readFileSync(path, 'utf8'),
+);
 const mismatches = specPaths.flatMap(path => checkSpec(path, sources));
 
 mismatches.forEach(mismatch => console.error(mismatch));

@@ -35,7 +35,9 @@ test.each([
 test('reports an override that no supertype declares', () => {
   const moduleSource = MODULE.replace('initialize', 'onStarted');
 
-  expect(findSpecMismatches(SPEC, moduleSource, '')).toEqual(['onStarted overrides nothing']);
+  expect(findSpecMismatches(SPEC, moduleSource, '')).toEqual([
+    'onStarted overrides nothing',
+  ]);
 });
 
 test('accepts an override of a project interface', () => {

@@ -5,7 +5,13 @@ const KOTLIN_TYPES: Record<string, string> = {
 };
 
 /** Methods that a module inherits from `BaseJavaModule` or `LifecycleEventListener`. */
-const FRAMEWORK_METHODS = ['initialize', 'invalidate', 'onHostResume', 'onHostPause', 'onHostDestroy'];
+const FRAMEWORK_METHODS = [
+  'initialize',
+  'invalidate',
+  'onHostResume',
+  'onHostPause',
+  'onHostDestroy',
+];
 
 interface Method {
   name: string;
@@ -13,16 +19,29 @@ interface Method {
   signature: string;
 }
 
-function createMethod(name: string, parameters: string[], returnType: string): Method {
-  return { name, signature: `${name}(${parameters.join(', ')}): ${returnType}` };
+function createMethod(
+  name: string,
+  parameters: string[],
+  returnType: string,
+): Method {
+  return {
+    name,
+    signature: `${name}(${parameters.join(', ')}): ${returnType}`,
+  };
 }
 
 function splitParameters(parameterList: string): string[] {
-  return parameterList.split(',').map(parameter => parameter.trim()).filter(parameter => parameter !== '');
+  return parameterList
+    .split(',')
+    .map(parameter => parameter.trim())
+    .filter(parameter => parameter !== '');
 }
 
 /** Turns "@Nullable String text" into the name "text" and the type "String?". */
-function convertDeclaration(javaDeclaration: string): { name: string; type: string } {
+function convertDeclaration(javaDeclaration: string): {
+  name: string;
+  type: string;
+} {
   const [name, javaType, annotation] = javaDeclaration.split(' ').reverse();
   const nullableSuffix = annotation === '@Nullable' ? '?' : '';
   return { name, type: (KOTLIN_TYPES[javaType] ?? javaType) + nullableSuffix };
@@ -32,13 +51,17 @@ function parseAbstractMethods(javaSource: string): Method[] {
   const matches = javaSource.matchAll(/public abstract ([^(\n]+)\((.*)\);/g);
   return [...matches].map(([, declaration, parameterList]) => {
     const method = convertDeclaration(declaration);
-    const parameters = splitParameters(parameterList).map(convertDeclaration).map(({ name, type }) => `${name}: ${type}`);
+    const parameters = splitParameters(parameterList)
+      .map(convertDeclaration)
+      .map(({ name, type }) => `${name}: ${type}`);
     return createMethod(method.name, parameters, method.type);
   });
 }
 
 function parseOverrides(kotlinSource: string): Method[] {
-  const matches = kotlinSource.matchAll(/override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?/g);
+  const matches = kotlinSource.matchAll(
+    /override fun (\w+)\(([^)]*)\)(?:: ([\w?]+))?/g,
+  );
   return [...matches].map(([, name, parameterList, returnType = 'Unit']) =>
     createMethod(name, splitParameters(parameterList), returnType),
   );
@@ -61,7 +84,11 @@ function subtractValues(values: string[], excludedValues: string[]): string[] {
  * Compares a Kotlin module with the Java class that codegen generates for its spec.
  * `projectSource` holds the Kotlin interfaces that the module can also implement.
  */
-export function findSpecMismatches(specSource: string, moduleSource: string, projectSource: string): string[] {
+export function findSpecMismatches(
+  specSource: string,
+  moduleSource: string,
+  projectSource: string,
+): string[] {
   const abstractMethods = parseAbstractMethods(specSource);
   const overrides = parseOverrides(moduleSource);
   const missingSignatures = subtractValues(
@@ -70,14 +97,22 @@ export function findSpecMismatches(specSource: string, moduleSource: string, pro
   );
   const unknownOverrides = subtractValues(
     overrides.map(method => method.name),
-    [...abstractMethods.map(method => method.name), ...listInterfaceMethodNames(projectSource), ...FRAMEWORK_METHODS],
+    [
+      ...abstractMethods.map(method => method.name),
+      ...listInterfaceMethodNames(projectSource),
+      ...FRAMEWORK_METHODS,
+    ],
   );
   const declaredEmitters = listEmitters(specSource);
   const calledEmitters = listEmitters(moduleSource);
   return [
     ...missingSignatures.map(signature => `missing override fun ${signature}`),
     ...unknownOverrides.map(name => `${name} overrides nothing`),
-    ...subtractValues(declaredEmitters, calledEmitters).map(name => `${name} is never called`),
-    ...subtractValues(calledEmitters, declaredEmitters).map(name => `${name} is not in the spec`),
+    ...subtractValues(declaredEmitters, calledEmitters).map(
+      name => `${name} is never called`,
+    ),
+    ...subtractValues(calledEmitters, declaredEmitters).map(
+      name => `${name} is not in the spec`,
+    ),
   ];
 }

@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import type {
   NativeSelection,
   NativeSession,
@@ -6,6 +7,9 @@ import {
   createNativeEvent,
   registerNativeModule,
 } from './registerNativeModule';
+
+const SCREEN_METRICS = { width: 192, height: 192, scale: 2, fontScale: 1 };
+Dimensions.set({ window: SCREEN_METRICS, screen: SCREEN_METRICS });
 
 let activeSession: NativeSession | null = null;
 
