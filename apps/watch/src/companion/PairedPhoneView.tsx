@@ -43,8 +43,8 @@ export function PairedPhoneView({
     <StatusView
       icon="cellphone-check"
       accent="green"
-      title={t('pairing.paired')}
-      message={t('pairing.pairedHint', { name: phoneName })}
+      title={t('pairing.pairedWith', { name: phoneName })}
+      message={t('pairing.pairedHint')}
       action={{ label: t('common.done'), onPress: onDone }}
     >
       {unpairButton}
@@ -55,7 +55,10 @@ export function PairedPhoneView({
       accent="amber"
       title={t('pairing.lost')}
       message={t('pairing.lostHint', { name: phoneName })}
-      action={{ label: t('pairing.newCode'), onPress: companion.startPairing }}
+      action={{
+        label: t('pairing.pairAgain'),
+        onPress: companion.startPairing,
+      }}
     >
       {unpairButton}
     </StatusView>
