@@ -13,7 +13,8 @@ export const scenes = [
     await page.getByLabel('Bluetooth off').check();
     await captureScreen('pair-bluetooth-off');
     await page.getByLabel('Bluetooth permission denied').check();
-    await page.getByLabel('Bluetooth off').uncheck();
+    await page.getByText('Reinstall phone app').click();
+    await phone.pressButton('phone.pair.title');
     await captureScreen('pair-permission');
   }),
   createPhoneScene('phone-pairing', async (phone, { page, captureScreen }) => {

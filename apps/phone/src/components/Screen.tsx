@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -30,6 +30,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -59,7 +60,7 @@ export function Screen({
         {children}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      {dialog}
+      {isFocused && dialog}
     </KeyboardAvoidingView>
   );
 }

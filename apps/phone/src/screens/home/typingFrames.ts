@@ -33,7 +33,7 @@ function createSnapshot(suggestions: string[]): KeyboardSnapshot {
     mode: 't9',
     shift: 'off',
     preview: {
-      textBefore: 'Sounds ',
+      textBefore: 'All ',
       composingText: suggestions[0] ?? '',
       selectedText: '',
       textAfter: '',

@@ -15,7 +15,7 @@ import { isJobActive } from '../../components/transfer/JobRow';
 import { KeepOpenHint } from '../../components/transfer/KeepOpenHint';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
-import { PackRow } from './PackRow';
+import { findPackJob, PackRow } from './PackRow';
 
 function searchLanguages(
   languages: LanguageListItem[],
@@ -32,7 +32,13 @@ export function LanguagePacksScreen(): ReactElement {
   const { fileStorage } = usePhoneRuntime().services;
   const { installedLanguages, jobs } = useCompanionState();
   const [query, setQuery] = useState('');
-  const languages = searchLanguages(useLanguageList(fileStorage), query);
+  // Packs that were queued earlier come first. A row does not move when its Install is pressed.
+  const [initialJobs] = useState(jobs);
+  const matches = searchLanguages(useLanguageList(fileStorage), query);
+  const languages = [
+    ...matches.filter(({ code }) => findPackJob(initialJobs, code)),
+    ...matches.filter(({ code }) => !findPackJob(initialJobs, code)),
+  ];
 
   function renderRows({
     isInstalled,

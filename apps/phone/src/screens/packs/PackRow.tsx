@@ -2,16 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../../src/components/Icon';
+import type { LanguageCode } from '../../../../../src/core/languages/languageCodes';
 import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
+import type { TransferJob } from '../../../../../src/core/transfer/transferJob';
+import type { LanguageListItem } from '../../../../../src/hooks/useLanguageList';
 import { formatFileSize } from '../../../../../src/localization/formatters';
 import { Button } from '../../components/Button';
 import { LanguageBadge } from '../../components/LanguageBadge';
 import { ListRow } from '../../components/ListRow';
 import { JobRow } from '../../components/transfer/JobRow';
 import { useCompanionState } from '../../hooks/useCompanionState';
-import type { LanguageListItem } from '../../../../../src/hooks/useLanguageList';
 import { usePalette } from '../../hooks/usePalette';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+
+/** Ignores a job that is done. */
+export function findPackJob(
+  jobs: readonly TransferJob[],
+  languageCode: LanguageCode,
+): TransferJob | undefined {
+  return jobs.find(
+    job =>
+      job.kind === 'pack' &&
+      job.languageCode === languageCode &&
+      job.state !== 'done',
+  );
+}
 
 interface PackRowProps {
   language: LanguageListItem;
@@ -26,10 +41,7 @@ export function PackRow({
   const palette = usePalette();
   const { companion } = usePhoneRuntime();
   const { jobs, watchName } = useCompanionState();
-  const packJob = jobs.find(
-    job =>
-      job.kind === 'pack' && job.languageCode === code && job.state !== 'done',
-  );
+  const packJob = findPackJob(jobs, code);
   const badge = <LanguageBadge languageCode={code} />;
 
   if (packJob) {

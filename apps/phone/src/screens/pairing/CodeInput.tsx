@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { PAIRING_CODE_LENGTH } from '../../../../../src/core/link/pairingCode';
@@ -23,12 +23,15 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
 
   function getBorderColor(index: number): string {
     if (hasError) {
       return palette.error;
     }
-    return index === code.length ? palette.accents.blue : palette.border;
+    return isFocused && index === code.length
+      ? palette.accents.blue
+      : palette.border;
   }
 
   return (
@@ -55,6 +58,8 @@ export function CodeInput({
         onChangeText={text =>
           onChange(text.replace(/\D/g, '').slice(0, PAIRING_CODE_LENGTH))
         }
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onSubmitEditing={onSubmit}
         readOnly={isReadOnly}
         inputMode="numeric"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../../src/components/AppText';
-import { Icon } from '../../../../../src/components/Icon';
+import { Logo } from '../../../../../src/components/Logo';
 import { darkColors } from '../../../../../src/theme/colors';
 import { fonts } from '../../../../../src/theme/typography';
 import { PhoneText } from '../../components/PhoneText';
@@ -17,11 +17,7 @@ export function PairingInstructions(): ReactElement {
       {!isKeyboardVisible && (
         <View aria-hidden>
           <WatchFace size={136}>
-            <Icon
-              name="cellphone-link"
-              size={26}
-              color={darkColors.primaryText}
-            />
+            <Logo size={32} />
             <AppText allowFontScaling={false} style={styles.maskedCode}>
               ••• •••
             </AppText>
