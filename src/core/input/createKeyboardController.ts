@@ -11,11 +11,7 @@ import {
   type CancelTimer,
   type Clock,
 } from './clock';
-import {
-  createInputSession,
-  type InputSession,
-  type RestartState,
-} from './inputSession';
+import { createInputSession, type InputSession } from './inputSession';
 import type { KeyboardController, KeyboardRequest } from './keyboardController';
 import type { KeyboardSnapshot } from './keyboardSnapshot';
 import type { InputEvent } from './reducer/inputEvent';
@@ -112,35 +108,30 @@ export function createKeyboardController(
   }
 
   /** Drops the buffered text. */
-  function closeSession(): RestartState | null {
-    const restartState = session && session.close();
+  function endSession(): void {
+    session?.close();
     session = null;
-    return restartState;
+    cancelStroke();
   }
 
   function startSession(editorSession: EditorSession): void {
     const isRestart =
       session?.getState().field.type === editorSession.field.type;
-    const restartState = closeSession();
     if (!isRestart) {
-      cancelStroke();
+      endSession();
     }
+    const restartState = session?.close();
     session = createInputSession({
       editor,
       session: editorSession,
-      restartState: isRestart ? restartState : null,
+      keySelections: restartState?.keySelections,
       environment,
       literalEntry,
       clock,
       onEffect: effect => runEffect(effect, editorSession.id),
       onChange: publishState,
     });
-    publishState();
-  }
-
-  function endSession(): void {
-    closeSession();
-    cancelStroke();
+    restartState?.queuedEvents.forEach(dispatch);
     publishState();
   }
 
@@ -153,6 +144,7 @@ export function createKeyboardController(
       session.handleSelectionChange(event);
     } else {
       endSession();
+      publishState();
       onSessionEnd();
     }
   }
@@ -167,6 +159,7 @@ export function createKeyboardController(
       return () => {
         unsubscribe();
         endSession();
+        publishState();
       };
     },
     pressKey(key) {

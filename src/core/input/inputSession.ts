@@ -14,16 +14,18 @@ import { reduceInput } from './reducer/reduceInput';
 import type { EditorRanges } from './textBuffer';
 import type { EditorContent, EditorSession, TextEditor } from './textEditor';
 
+type KeySelections = Pick<InputState, 'selectedMode' | 'selectedShift'>;
+
 /** What a session passes on when the host app restarts input in the same kind of field. */
-export interface RestartState
-  extends Pick<InputState, 'selectedMode' | 'selectedShift'> {
+export interface RestartState {
+  keySelections: KeySelections;
   queuedEvents: InputEvent[];
 }
 
 export interface InputSessionOptions {
   editor: TextEditor;
   session: EditorSession;
-  restartState: RestartState | null;
+  keySelections?: KeySelections;
   environment: Observable<InputEnvironment>;
   literalEntry: boolean;
   clock: Clock;
@@ -42,10 +44,10 @@ export interface InputSession {
 
 export function createInputSession(options: InputSessionOptions): InputSession {
   const { editor, session, environment, clock, onEffect, onChange } = options;
-  const { queuedEvents = [], ...selections } = options.restartState ?? {};
+  const queuedEvents: InputEvent[] = [];
   let state = {
     ...createInputState(session, environment.getValue(), options.literalEntry),
-    ...selections,
+    ...options.keySelections,
   };
   let isProcessing = false;
   let isClosed = false;
@@ -130,10 +132,10 @@ export function createInputSession(options: InputSessionOptions): InputSession {
       isClosed = true;
       unsubscribe();
       editorSync.close();
+      editor.applyEdits(session.id, [{ type: 'finishComposingText' }]);
       const { selectedMode, selectedShift } = state;
       return {
-        selectedMode,
-        selectedShift,
+        keySelections: { selectedMode, selectedShift },
         queuedEvents: queuedEvents.splice(0),
       };
     },

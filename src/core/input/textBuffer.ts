@@ -162,6 +162,9 @@ export function applyEditCommand(
         command.afterLength,
       );
     case 'setSelection':
-      return { ...buffer, selection: command.range };
+      // Android ignores a selection past the end of the text.
+      return command.range.end > buffer.textStart + buffer.text.length
+        ? buffer
+        : { ...buffer, selection: command.range };
   }
 }

@@ -2,7 +2,7 @@ import type { DigitKeyId } from './gesture';
 import type { Point } from './keyboardLayout';
 import type { TimedPoint } from './touchSample';
 
-const MIN_DWELL_MS = 40;
+export const MIN_DWELL_MS = 40;
 const INTERPOLATION_STEP_DP = 1;
 
 /** Finds the keys of a swipe from sample times, so that it does not depend on the sample rate. */

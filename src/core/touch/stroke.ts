@@ -33,8 +33,8 @@ export interface Stroke {
   getPressedKey(): KeyId;
   /** Returns null unless the stroke is a swipe. */
   getTrail(): Point[] | null;
-  /** Returns the digits so far of a swipe in 123 mode, and otherwise none. */
-  getPreviewDigits(): string;
+  /** Returns null unless the stroke is a swipe in 123 mode. */
+  getSwipedDigits(): { held: string; final: string } | null;
   /** Returns what lifting the finger now means. Null if it slid off a key that starts no swipe. */
   toGesture(): Gesture | null;
 }
@@ -74,8 +74,13 @@ export function startStroke(
     hasMoved: () => hasMoved,
     getPressedKey: () => (isSwipe() ? dwellTracker.getCurrentKey() : key),
     getTrail: () => (isSwipe() ? points.slice(-MAX_TRAIL_POINT_COUNT) : null),
-    getPreviewDigits: () =>
-      isSwipe() && mode === 'numeric' ? dwellTracker.getHeldDigits() : '',
+    getSwipedDigits: () =>
+      isSwipe() && mode === 'numeric'
+        ? {
+            held: dwellTracker.getHeldDigits(),
+            final: dwellTracker.getFinalDigits(),
+          }
+        : null,
     toGesture() {
       const digits = dwellTracker.getFinalDigits();
       if (isSwipe() && digits.length > 1) {

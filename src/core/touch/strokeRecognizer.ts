@@ -1,6 +1,7 @@
 import { createObservable, type Observable } from '../common/observable';
 import type { HapticEffect } from '../device/watchHardware';
 import { startTouchTimer, type CancelTimer, type Clock } from '../input/clock';
+import { MIN_DWELL_MS } from './dwellTracker';
 import { isDigitKey, type Gesture } from './gesture';
 import type { KeyboardLayout, KeyId, Point } from './keyboardLayout';
 import { startStroke, type Stroke, type StrokeContext } from './stroke';
@@ -40,6 +41,7 @@ interface ActiveTouch {
   pointerId: number;
   stroke: Stroke;
   isLongPress: boolean;
+  previewDigits: string;
 }
 
 function canLongPress({ stroke, isLongPress }: ActiveTouch): boolean {
@@ -86,7 +88,7 @@ export function createStrokeRecognizer(
   }
 
   function endStroke(gesture: Gesture | null): void {
-    const hasPreview = Boolean(activeTouch?.stroke.getPreviewDigits());
+    const hasPreview = Boolean(activeTouch?.previewDigits);
     cancelTimer?.();
     activeTouch = null;
     pressedKeys.setValue(NO_KEYS);
@@ -99,15 +101,18 @@ export function createStrokeRecognizer(
     }
   }
 
-  function releaseTouch({ stroke, isLongPress }: ActiveTouch): void {
-    const gesture = isLongPress ? null : stroke.toGesture();
-    const previewDigits = stroke.getPreviewDigits();
-    if (
-      gesture?.type === 'swipeEnded' &&
-      previewDigits &&
-      previewDigits !== gesture.swipe.digits
-    ) {
+  function previewDigits(touch: ActiveTouch, digits: string): void {
+    if (digits !== touch.previewDigits) {
+      touch.previewDigits = digits;
       onHaptic('tick');
+      onGesture({ type: 'digitsSwiped', digits });
+    }
+  }
+
+  function releaseTouch(touch: ActiveTouch): void {
+    const gesture = touch.isLongPress ? null : touch.stroke.toGesture();
+    if (gesture?.type === 'swipeEnded' && touch.previewDigits !== '') {
+      previewDigits(touch, gesture.swipe.digits);
     }
     endStroke(gesture);
   }
@@ -123,7 +128,12 @@ export function createStrokeRecognizer(
     const context = getContext();
     const stroke = context && startStroke(layout, sample, context);
     if (stroke) {
-      const touch = { pointerId: sample.pointerId, stroke, isLongPress: false };
+      const touch = {
+        pointerId: sample.pointerId,
+        stroke,
+        isLongPress: false,
+        previewDigits: '',
+      };
       activeTouch = touch;
       cancelTimer = startTouchTimer(
         clock,
@@ -137,15 +147,21 @@ export function createStrokeRecognizer(
 
   function moveTouch(touch: ActiveTouch, sample: TouchSample): void {
     const { stroke } = touch;
-    const previousDigits = stroke.getPreviewDigits();
     stroke.addPoint(sample);
     if (!pressedKeys.getValue().includes(stroke.getPressedKey())) {
       pressedKeys.setValue([stroke.getPressedKey()]);
     }
     swipeTrail.setValue(stroke.getTrail() ?? NO_TRAIL);
-    if (stroke.getPreviewDigits() !== previousDigits) {
-      onHaptic('tick');
-      onGesture({ type: 'digitsSwiped', digits: stroke.getPreviewDigits() });
+    const digits = stroke.getSwipedDigits();
+    if (digits) {
+      previewDigits(touch, digits.held);
+      // A resting finger sends no events. This timer affects only the preview.
+      cancelTimer?.();
+      cancelTimer = startTouchTimer(
+        clock,
+        () => previewDigits(touch, digits.final),
+        MIN_DWELL_MS,
+      );
     }
     if (sample.timeMs - stroke.start.timeMs >= LONG_PRESS_MS) {
       triggerLongPress(touch);

@@ -61,7 +61,9 @@ function deleteBackward(state: InputState): InputState {
   if (hasSelection(state)) {
     return commitText(state, '');
   }
-  return state.undo ? undoCommit(state, state.undo) : deleteGrapheme(state);
+  const { undo } = state;
+  const canUndo = undo && (undo.isReplacement || getMode(state) === 't9');
+  return canUndo ? undoCommit(state, undo) : deleteGrapheme(state);
 }
 
 export function pressBackspace(previousState: InputState): InputState {

@@ -38,7 +38,10 @@ export function getShift(state: InputState): ShiftState {
 }
 
 export function selectNextShift(state: InputState): InputState {
-  const shift = NEXT_SHIFT[getShift(state)];
+  // A pending full stop may yet become the apostrophe of "l'Italie", so its capital does not count.
+  const currentShift =
+    state.word && state.cycle ? state.selectedShift ?? 'off' : getShift(state);
+  const shift = NEXT_SHIFT[currentShift];
   const automaticState = { ...state, selectedShift: null };
   // A stored 'off' would also suppress the capital of the next sentence.
   return shift === 'off' && getShift(automaticState) === 'off'

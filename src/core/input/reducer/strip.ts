@@ -11,6 +11,12 @@ import { createWordOptions, removeDuplicateOptions } from './wordOptions';
 /** Shown in 123 mode in a field for prose. */
 const NUMERIC_SYMBOLS = [':', '.', ',', '-', '+', '€', '$', '£', '%', '/'];
 
+const EMPTY_STRIP: Strip = {
+  items: [],
+  highlightedIndex: null,
+  trailingChip: null,
+};
+
 function createCharacterItem(text: string): StripItem {
   return { kind: 'character', text, dictionaryText: null };
 }
@@ -55,20 +61,15 @@ function createIdleStrip(state: InputState): Strip {
   const symbols =
     state.policy.stripSymbols ?? (mode === 'numeric' ? NUMERIC_SYMBOLS : null);
   if (symbols) {
-    return {
-      items: symbols.map(createCharacterItem),
-      highlightedIndex: null,
-      trailingChip: null,
-    };
+    return { ...EMPTY_STRIP, items: symbols.map(createCharacterItem) };
   }
   if (!canPredict(state)) {
-    return {
-      items: [],
-      highlightedIndex: null,
-      trailingChip: 'installLanguage',
-    };
+    return { ...EMPTY_STRIP, trailingChip: 'installLanguage' };
   }
-  return createWordStrip(state, predictNextWords(state), null);
+  const nextWords = predictNextWords(state);
+  return nextWords.length > 0
+    ? createWordStrip(state, nextWords, null)
+    : EMPTY_STRIP;
 }
 
 export function createStrip(state: InputState): Strip {
