@@ -11,6 +11,9 @@ function createTypingScene(
     device: 'watch',
     options,
     async run({ page, captureScreen }) {
+      // Stopped timers keep a multi-tap cycle open for the picture.
+      await page.clock.install({ time: 0 });
+      await page.clock.pauseAt(Date.now());
       await tapKeys(page, keys);
       await captureScreen(name);
     },
@@ -48,9 +51,9 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { text: 'Back ' },
     async run({ page, captureScreen }) {
-      await dragAcrossKeys(page, '463');
+      const releaseMouse = await dragAcrossKeys(page, '463');
       await captureScreen('keyboard-swipe');
-      await page.mouse.up();
+      await releaseMouse();
       await tapKeys(page, ['space', ...'7666', 'space']);
       await getKey(page, '5').hover();
       await page.mouse.wheel(0, -600);

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import {
   getKey,
   longPressElement,
@@ -61,6 +62,20 @@ export const scenes: Scene[] = [
       await captureScreen('panel-emoji-skin-tones');
       await page.getByTestId('emoji-✋🏽').click();
       await captureScreen('panel-emoji-inserted');
+    },
+  },
+  {
+    name: 'panel-emoji-status',
+    device: 'watch',
+    async run({ page, captureScreen }) {
+      const stalledRoutes: Route[] = [];
+      await page.route('**/emoji/catalog.json', route =>
+        stalledRoutes.push(route),
+      );
+      await tapKeys(page, ['emoji']);
+      await captureScreen('panel-emoji-loading');
+      await Promise.all(stalledRoutes.map(route => route.abort()));
+      await captureScreen('panel-emoji-failed');
     },
   },
   {

@@ -5,7 +5,7 @@ import { darkColors } from '../../theme/colors';
 import { fonts } from '../../theme/typography';
 import { AppText } from '../AppText';
 
-const CURSOR_WIDTH = 1.5;
+const CURSOR_WIDTH = 2;
 const CURSOR_HEIGHT_RATIO = 1.1;
 
 /** In dp. Exceeds any excerpt, so that neither side of the cursor is ellipsized. */

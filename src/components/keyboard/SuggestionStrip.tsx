@@ -1,19 +1,24 @@
-import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Strip } from '../../core/input/keyboardSnapshot';
 import type { KeyboardLayout } from '../../core/touch/keyboardLayout';
 import type { IconName } from '../Icon';
-import {
-  getTestId,
-  type KeyboardInteraction,
-  type TrailingChip,
-} from './keyboardInteraction';
+import { ItemChips } from './ItemChips';
+import type { KeyboardInteraction, TrailingChip } from './keyboardInteraction';
 import { getKeyboardScale } from './keyGeometry';
 import { StripChip } from './StripChip';
 import {
   computeScrollOffset,
   computeStripLayout,
+  MAX_VISIBLE_CHIP_COUNT,
   type ChipLabel,
 } from './stripLayout';
 import { useFontScale } from './textWidth';
@@ -38,18 +43,25 @@ export function SuggestionStrip({
   interaction,
 }: SuggestionStripProps): ReactElement {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { items, highlightedIndex, trailingChip } = strip;
   const { width, height } = layout.strip;
-  const trailingText = trailingChip ? t(`keyboard.${trailingChip}`) : '';
-  const labels: readonly ChipLabel[] = trailingChip
-    ? [...items, { kind: 'action', text: trailingText }]
-    : items;
-  const { fontSize, chipWidths } = computeStripLayout(labels, {
-    width,
-    maxFontSize: MAX_FONT_SIZE * getKeyboardScale(layout),
-    fontScale: useFontScale(),
-  });
+  const maxFontSize = MAX_FONT_SIZE * getKeyboardScale(layout);
   const pillHeight = height * PILL_HEIGHT_RATIO;
+  const trailingText = trailingChip ? t(`keyboard.${trailingChip}`) : '';
+
+  const measuredStrip = useMemo(() => {
+    const labels: readonly ChipLabel[] = trailingText
+      ? [...strip.items, { kind: 'action', text: trailingText }]
+      : strip.items;
+    return {
+      ...strip,
+      ...computeStripLayout(labels, { width, maxFontSize, fontScale }),
+    };
+  }, [strip, trailingText, width, maxFontSize, fontScale]);
+  // Chips that start out of view render after the frame of the key press.
+  const deferredStrip = useDeferredValue(measuredStrip);
+  const { chipWidths, fontSize } = measuredStrip;
 
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollOffset = computeScrollOffset(
@@ -65,32 +77,23 @@ export function SuggestionStrip({
   return (
     <ScrollView
       ref={scrollViewRef}
-      testID="keyboard-strip"
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
-      {items.map(({ kind, text, dictionaryText }, index) => (
-        <StripChip
-          key={index}
-          testID={getTestId(interaction, `suggestion-${index}`)}
-          text={text}
-          icon={kind === 'alias' ? 'lightning-bolt' : undefined}
-          aria-label={kind === 'alias' ? t('keyboard.alias', { text }) : text}
-          aria-selected={index === highlightedIndex}
-          isHighlighted={index === highlightedIndex}
-          width={chipWidths[index]}
-          pillHeight={pillHeight}
-          fontSize={fontSize}
-          onPress={() => interaction.selectStripItem(index)}
-          onLongPress={
-            dictionaryText === null
-              ? undefined
-              : () => interaction.longPressWord(dictionaryText)
-          }
-        />
-      ))}
+      <ItemChips
+        strip={measuredStrip}
+        endIndex={MAX_VISIBLE_CHIP_COUNT}
+        pillHeight={pillHeight}
+        interaction={interaction}
+      />
+      <ItemChips
+        strip={deferredStrip}
+        startIndex={MAX_VISIBLE_CHIP_COUNT}
+        pillHeight={pillHeight}
+        interaction={interaction}
+      />
       {trailingChip && (
         <StripChip
           testID={`chip-${trailingChip}`}

@@ -8,7 +8,7 @@ import type { KeyboardInteraction } from './keyboardInteraction';
 import { getKeyboardScale } from './keyGeometry';
 import { PreviewContent } from './PreviewContent';
 import { createPreviewGesture } from './previewGesture';
-import { computeCursorX, findTextOffset } from './previewLayout';
+import { findTextOffset, positionLine } from './previewLayout';
 import { useFontScale } from './textWidth';
 import { useTouchSurface } from './useTouchSurface';
 
@@ -55,6 +55,7 @@ export function TextPreview({
     textAfterCursor: shownText.textAfter,
     fontSize: fontSize * useFontScale(),
   };
+  const position = positionLine(line, layout);
 
   // The gesture outlives the renders that a drag causes, so it reads the line through a ref.
   const lineRef = useRef(line);
@@ -67,7 +68,7 @@ export function TextPreview({
         onDrag: interaction.moveCursor,
         onTap: x => {
           const cursorX =
-            layout.preview.left + computeCursorX(lineRef.current, layout);
+            layout.preview.left + positionLine(lineRef.current, layout).cursorX;
           interaction.recomposeWord(
             findTextOffset(lineRef.current, x - cursorX),
           );
@@ -96,12 +97,12 @@ export function TextPreview({
           text={shownText}
           isHint={isEmpty}
           fontSize={fontSize}
-          cursorX={computeCursorX(line, layout)}
+          cursorX={position.cursorX}
         />
-        {line.textBeforeCursor !== '' && (
+        {position.overflowsLeft && (
           <EdgeFade side="left" height={preview.height} />
         )}
-        {line.textAfterCursor !== '' && (
+        {position.overflowsRight && (
           <EdgeFade side="right" height={preview.height} />
         )}
       </View>

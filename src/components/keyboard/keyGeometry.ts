@@ -54,12 +54,29 @@ function createCenteredRect(
   return { left: x - width / 2, top: y - height / 2, width, height };
 }
 
-function insetRect({ left, top, width, height }: Rect, inset: number): Rect {
+function computeFace(layout: KeyboardLayout, key: KeyId): KeyGeometry['face'] {
+  const scale = getKeyboardScale(layout);
+  if (SIDE_KEYS.includes(key)) {
+    const diameter = SIDE_KEY_DIAMETER * scale;
+    return {
+      ...createCenteredRect(getLabelCenter(layout, key), diameter, diameter),
+      borderRadius: diameter / 2,
+    };
+  }
+  const { left, top, width, height } = layout.keys[key];
+  const gap = KEY_GAP * scale;
+  const borderRadius = KEY_RADIUS * scale;
+  // The lower corners lie outside the screen, so that the bezel shapes the bottom row.
+  const overhang =
+    layout.screen.shape === 'round' && top === layout.keys.space.top
+      ? borderRadius
+      : 0;
   return {
-    left: left + inset,
-    top: top + inset,
-    width: width - 2 * inset,
-    height: height - 2 * inset,
+    left: left + gap / 2,
+    top: top + gap / 2,
+    width: width - gap,
+    height: height - gap + overhang,
+    borderRadius,
   };
 }
 
@@ -67,7 +84,6 @@ export function computeKeyGeometry(
   layout: KeyboardLayout,
   key: KeyId,
 ): KeyGeometry {
-  const scale = getKeyboardScale(layout);
   const cell = layout.keys[key];
   const center = getLabelCenter(layout, key);
   const bounds = createCenteredRect(
@@ -75,16 +91,7 @@ export function computeKeyGeometry(
     2 * Math.min(center.x - cell.left, cell.left + cell.width - center.x),
     2 * Math.min(center.y - cell.top, cell.top + cell.height - center.y),
   );
-  const diameter = SIDE_KEY_DIAMETER * scale;
-  const face = SIDE_KEYS.includes(key)
-    ? {
-        ...createCenteredRect(center, diameter, diameter),
-        borderRadius: diameter / 2,
-      }
-    : {
-        ...insetRect(cell, (KEY_GAP * scale) / 2),
-        borderRadius: KEY_RADIUS * scale,
-      };
+  const face = computeFace(layout, key);
   return {
     bounds,
     face: {

@@ -42,5 +42,5 @@ export function getTestId(
   interaction: KeyboardInteraction,
   testId: string,
 ): string | undefined {
-  return interaction === NO_INTERACTION ? undefined : testId;
+  return interaction.pressKey === ignoreInput ? undefined : testId;
 }

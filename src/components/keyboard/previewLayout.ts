@@ -15,20 +15,35 @@ export interface PreviewLine {
   fontSize: number;
 }
 
-/** Centres a line that fits, and otherwise keeps the cursor in view. In dp from the preview's left edge. */
-export function computeCursorX(
+export interface LinePosition {
+  /** In dp from the preview's left edge. */
+  cursorX: number;
+  overflowsLeft: boolean;
+  overflowsRight: boolean;
+}
+
+/** Centres a line that fits, and otherwise keeps the cursor in view. */
+export function positionLine(
   line: PreviewLine,
   { preview, screen }: KeyboardLayout,
-): number {
+): LinePosition {
   const margin = preview.width * CURSOR_MARGIN_RATIOS[screen.shape];
   const availableWidth = preview.width - 2 * margin;
   const widthBefore = estimateTextWidth(line.textBeforeCursor, line.fontSize);
   const widthAfter = estimateTextWidth(line.textAfterCursor, line.fontSize);
-  if (widthBefore + widthAfter <= availableWidth) {
-    return (preview.width + widthBefore - widthAfter) / 2;
-  }
+  const freeWidth = availableWidth - widthBefore - widthAfter;
   const reservedWidth = Math.min(widthAfter, availableWidth * TEXT_AFTER_RATIO);
-  return margin + Math.min(widthBefore, availableWidth - reservedWidth);
+  const visibleWidthBefore = Math.min(
+    widthBefore,
+    availableWidth - reservedWidth,
+  );
+  return {
+    cursorX: Math.round(
+      margin + Math.max(freeWidth, 0) / 2 + visibleWidthBefore,
+    ),
+    overflowsLeft: visibleWidthBefore < widthBefore,
+    overflowsRight: freeWidth < 0 && reservedWidth < widthAfter,
+  };
 }
 
 /** Returns the grapheme boundary nearest to `distance` dp right of the cursor, in UTF-16 code units. */

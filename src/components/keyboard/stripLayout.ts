@@ -3,7 +3,9 @@ import { estimateTextWidth } from './textWidth';
 
 const MIN_FONT_SIZE = 11;
 const VISIBLE_WORD_COUNT = 3;
-const VISIBLE_CHARACTER_COUNT = 6;
+
+/** The number of single characters that fit. */
+export const MAX_VISIBLE_CHIP_COUNT = 6;
 
 /** On each side of a chip's label, in dp. */
 export const CHIP_PADDING = 6;
@@ -73,7 +75,7 @@ export function computeStripLayout(
   const fontSize = chooseFontSize(leadingLabels, options);
   const widths = labels.map(label =>
     label.kind === 'character'
-      ? options.width / VISIBLE_CHARACTER_COUNT
+      ? options.width / MAX_VISIBLE_CHIP_COUNT
       : estimateLabelWidth(label) * fontSize * options.fontScale +
         2 * CHIP_PADDING,
   );

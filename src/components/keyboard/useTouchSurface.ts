@@ -12,6 +12,7 @@ import type { TouchSample } from '../../core/touch/touchSample';
 // Strokes use React Native's responder events instead of react-native-gesture-handler.
 // On Android these carry MotionEvent.eventTime and a pointer ID. The library's
 // events carry no time, so a JavaScript stall would turn a tap into a long press.
+// The cost is that moves queued during a stall are coalesced into the last one.
 
 type SurfaceRef = RefObject<ComponentRef<typeof View> | null>;
 

@@ -31,8 +31,14 @@ interface Match {
   nameLength: number;
 }
 
+/** Runs for every emoji on every key press, so it allocates no closure. */
 function containsAll(text: string, patterns: string[]): boolean {
-  return patterns.every(pattern => text.includes(pattern));
+  for (let index = 0; index < patterns.length; index++) {
+    if (!text.includes(patterns[index])) {
+      return false;
+    }
+  }
+  return true;
 }
 
 function getMatchRank(text: SearchText, query: Query): number {

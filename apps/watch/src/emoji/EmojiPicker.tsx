@@ -9,6 +9,7 @@ import { darkColors } from '../../../../src/theme/colors';
 import type { CharacterGridHandle } from '../keyboard/panels/CharacterGrid';
 import type { PanelProps } from '../keyboard/panels/panelProps';
 import { PanelToolbar } from '../keyboard/panels/PanelToolbar';
+import { ToolbarButton } from '../keyboard/panels/ToolbarButton';
 import { useHaptics } from '../runtime/useHaptics';
 import { useWatchDispatch } from '../store/hooks';
 import { emojiUsed } from '../store/recentsSlice';
@@ -96,29 +97,28 @@ export function EmojiPicker({
           onSearch={() => setView('search')}
         >
           <EditToast layout={controller.layout} snapshot={snapshot} />
-          <PanelToolbar
-            actions={[
-              {
-                testID: 'panel-back',
-                icon: 'keyboard-outline',
-                label: t('common.back'),
-                onPress: onClose,
-              },
-              {
-                testID: 'emoji-categories',
-                icon: 'shape-outline',
-                label: t('emoji.categoriesTitle'),
-                isAccented: true,
-                onPress: () => setView('categories'),
-              },
-              {
-                testID: 'emoji-backspace',
-                icon: 'backspace-outline',
-                label: t('keyboard.keys.backspace'),
-                onPress: () => controller.pressKey('backspace'),
-              },
-            ]}
-          />
+          <PanelToolbar>
+            <ToolbarButton
+              testID="panel-back"
+              icon="keyboard-outline"
+              label={t('common.back')}
+              onPress={onClose}
+            />
+            <ToolbarButton
+              testID="emoji-categories"
+              icon="shape-outline"
+              label={t('emoji.categoriesTitle')}
+              color={darkColors.primaryText}
+              onPress={() => setView('categories')}
+            />
+            <ToolbarButton
+              testID="emoji-backspace"
+              icon="backspace-outline"
+              label={t('keyboard.keys.backspace')}
+              repeatsWhileHeld
+              onPress={() => controller.pressKey('backspace')}
+            />
+          </PanelToolbar>
         </EmojiGrid>
       </View>
       {view !== 'grid' && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
+import { spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import type { CellSize } from '../keyboard/panels/gridRows';
 
@@ -32,7 +33,7 @@ export function EmojiRow({
 }: EmojiRowProps): ReactElement {
   if (characters.length === 0) {
     return (
-      <View testID={testID} style={styles.centered}>
+      <View testID={testID} style={[styles.centered, styles.emptyRow]}>
         <AppText numberOfLines={1} style={styles.emptyText}>
           {emptyText}
         </AppText>
@@ -57,6 +58,14 @@ export function EmojiRow({
 
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
+  emptyRow: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginVertical: spacing.xs / 2,
+    paddingHorizontal: spacing.md,
+    borderRadius: spacing.md,
+    backgroundColor: darkColors.surfaceMuted,
+  },
   emptyText: {
     ...watchTypography.secondary,
     color: darkColors.textSecondary,

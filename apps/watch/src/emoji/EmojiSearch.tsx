@@ -8,6 +8,7 @@ import { useWatchScreen } from '../components/useWatchScreen';
 import { CharacterGrid } from '../keyboard/panels/CharacterGrid';
 import { getCellSize } from '../keyboard/panels/gridRows';
 import { PanelToolbar } from '../keyboard/panels/PanelToolbar';
+import { ToolbarButton } from '../keyboard/panels/ToolbarButton';
 import { TextEntry } from '../keyboard/TextEntry';
 import { EmojiRow, type RenderEmoji } from './EmojiRow';
 
@@ -83,11 +84,13 @@ export function EmojiSearch({
       sections={[{ id: 'results', title: query, characters }]}
       renderCell={character => renderEmoji(character, getCellSize(screen))}
     >
-      <PanelToolbar
-        actions={[
-          { ...backAction, testID: 'results-back', icon: 'arrow-left' },
-        ]}
-      />
+      <PanelToolbar>
+        <ToolbarButton
+          {...backAction}
+          testID="results-back"
+          icon="arrow-left"
+        />
+      </PanelToolbar>
     </CharacterGrid>
   );
 }

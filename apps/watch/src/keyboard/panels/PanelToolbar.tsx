@@ -1,58 +1,26 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../../../../src/components/Icon';
 import { darkColors } from '../../../../../src/theme/colors';
-import { spacing } from '../../../../../src/theme/spacing';
-import { HapticPressable } from '../../components/HapticPressable';
 import { useWatchScreen } from '../../components/useWatchScreen';
 
-// Fractions of the screen size.
-const HEIGHT_RATIO = 0.16;
-const ICON_SIZE_RATIO = 0.088;
-
-interface ToolbarAction {
-  testID: string;
-  icon: IconName;
-  label: string;
-  isAccented?: boolean;
-  onPress: () => void;
-}
+const HEIGHT_RATIO = 0.165;
 
 interface PanelToolbarProps {
-  actions: readonly ToolbarAction[];
+  /** Up to three `ToolbarButton`s. */
+  children: ReactNode;
 }
 
-/** Up to three icon buttons along the bottom edge. */
-export function PanelToolbar({ actions }: PanelToolbarProps): ReactElement {
+export function PanelToolbar({ children }: PanelToolbarProps): ReactElement {
   const { shape, height } = useWatchScreen();
-  const isRound = shape === 'round';
   return (
     <View
       style={[
         styles.toolbar,
-        isRound && styles.roundToolbar,
+        shape === 'round' && styles.round,
         { height: height * HEIGHT_RATIO },
       ]}
     >
-      {actions.map(({ testID, icon, label, isAccented, onPress }) => (
-        <HapticPressable
-          key={testID}
-          testID={testID}
-          aria-label={label}
-          style={({ pressed }) => [
-            styles.button,
-            isRound && styles.roundButton,
-            pressed && styles.pressed,
-          ]}
-          onPress={onPress}
-        >
-          <Icon
-            name={icon}
-            size={height * ICON_SIZE_RATIO}
-            color={isAccented ? darkColors.primaryText : darkColors.text}
-          />
-        </HapticPressable>
-      ))}
+      {children}
     </View>
   );
 }
@@ -63,15 +31,9 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: '100%',
     flexDirection: 'row',
+    borderTopWidth: 2,
+    borderColor: darkColors.background,
     backgroundColor: darkColors.surface,
   },
-  roundToolbar: { paddingHorizontal: '22%' },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: spacing.sm,
-  },
-  roundButton: { paddingBottom: spacing.xs },
-  pressed: { backgroundColor: darkColors.surfacePressed },
+  round: { paddingHorizontal: '22%' },
 });

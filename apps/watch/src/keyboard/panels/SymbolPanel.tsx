@@ -10,6 +10,7 @@ import { CharacterGrid } from './CharacterGrid';
 import { getCellSize } from './gridRows';
 import type { PanelProps } from './panelProps';
 import { PanelToolbar } from './PanelToolbar';
+import { ToolbarButton } from './ToolbarButton';
 import { SYMBOL_GROUPS } from './symbolGroups';
 
 const FONT_SIZE_RATIO = 0.52;
@@ -55,16 +56,14 @@ export function SymbolPanel({ controller, onClose }: PanelProps): ReactElement {
 
   return (
     <CharacterGrid sections={sections} renderCell={renderSymbol}>
-      <PanelToolbar
-        actions={[
-          {
-            testID: 'panel-back',
-            icon: 'keyboard-outline',
-            label: t('common.back'),
-            onPress: onClose,
-          },
-        ]}
-      />
+      <PanelToolbar>
+        <ToolbarButton
+          testID="panel-back"
+          icon="keyboard-outline"
+          label={t('common.back')}
+          onPress={onClose}
+        />
+      </PanelToolbar>
     </CharacterGrid>
   );
 }
