@@ -16,7 +16,7 @@ const MIN_CHUNK_BYTES = 400;
 /** Shorter transmission times accumulate, because timers are not that precise. */
 const MIN_DELAY_MS = 20;
 
-export type LinkSide = 'watch' | 'phone';
+type LinkSide = 'watch' | 'phone';
 
 export interface RecordedFrame {
   sender: LinkSide;

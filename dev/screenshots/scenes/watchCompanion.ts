@@ -87,7 +87,8 @@ export const scenes: Scene[] = [
       await page.getByLabel('Link lost').click();
       await page.getByTestId('transfer-done').waitFor();
       await captureScreen('transfer-done');
-      await phone.pressButton('phone.packs.install', { language: 'Dansk' });
+      await page.getByLabel('Slow link').click();
+      await phone.pressButton('phone.packs.install', { language: 'Deutsch' });
       await page.getByTestId('transfer-sending').waitFor();
       await page.getByLabel('Storage full').click();
       await page.getByTestId('transfer-failed').waitFor();

@@ -36,5 +36,13 @@ test('rejects an oversized packet at its first frame', () => {
 test('rejects a frame that runs past the declared length', () => {
   expect(() =>
     createPacketAssembler()(Uint8Array.of(0, 0, 0, 1, 7, 7)),
-  ).toThrow('out of bounds');
+  ).toThrow('frame has length 6, expected 5');
+});
+
+test('rejects a packet from which a frame is missing', () => {
+  const [firstFrame, , lastFrame] = splitPacket(new Uint8Array(50), 20);
+
+  expect(() => [firstFrame, lastFrame].map(createPacketAssembler())).toThrow(
+    'frame has length 14, expected 20',
+  );
 });

@@ -36,24 +36,30 @@ function readPacketLength(frame: Uint8Array): number {
 
 /**
  * Returns a function that takes frames in order and returns each packet with
- * its last frame. It throws if a frame does not fit the declared length.
+ * its last frame. It throws if a frame does not fit the packet, which detects a
+ * dropped frame at the next heartbeat at the latest.
  */
 export function createPacketAssembler(): (
   frame: Uint8Array,
 ) => Uint8Array | null {
-  let partialBytes: Uint8Array | null = null;
+  let bytes = new Uint8Array(0);
   let offset = 0;
+  let firstFrameLength = 0;
   return frame => {
-    const bytes =
-      partialBytes ?? new Uint8Array(HEADER_BYTES + readPacketLength(frame));
+    if (offset === bytes.length) {
+      bytes = new Uint8Array(HEADER_BYTES + readPacketLength(frame));
+      offset = 0;
+      firstFrameLength = frame.length;
+    }
+    const expectedLength = Math.min(firstFrameLength, bytes.length - offset);
+    if (frame.length !== expectedLength) {
+      throw new LinkError(
+        'invalidMessage',
+        `frame has length ${frame.length}, expected ${expectedLength}`,
+      );
+    }
     bytes.set(frame, offset);
     offset += frame.length;
-    if (offset < bytes.length) {
-      partialBytes = bytes;
-      return null;
-    }
-    partialBytes = null;
-    offset = 0;
-    return bytes.subarray(HEADER_BYTES);
+    return offset === bytes.length ? bytes.subarray(HEADER_BYTES) : null;
   };
 }

@@ -24,7 +24,7 @@ export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 /** Thrown on the phone when the watch refuses the handshake. */
 export class RefusalError extends CodedError<RefusalReason> {}
 
-export type PairingErrorCode =
+type PairingErrorCode =
   | Exclude<RefusalReason, 'unknownPeer'>
   | 'watchNotFound'
   | 'bluetoothUnavailable';

@@ -13,7 +13,7 @@ const storedPeerSchema = z.object({
 });
 
 /** Bluetooth addresses rotate, so `secret` is the peer's only identity. */
-export interface PairedPeer {
+interface PairedPeer {
   name: string;
   secret: Uint8Array;
 }

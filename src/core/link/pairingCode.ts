@@ -9,7 +9,7 @@ const MAX_ATTEMPT_COUNT = 5;
 /** Enough to make the modulo bias negligible. */
 const RANDOM_BYTES = 16;
 
-export type PairingCodeStatus = 'active' | 'codeExpired' | 'tooManyAttempts';
+type PairingCodeStatus = 'active' | 'codeExpired' | 'tooManyAttempts';
 
 /** The code that the watch shows. */
 export interface PairingCode {

@@ -96,7 +96,8 @@ export function createTransferQueue({
         errorCode: getTransferErrorCode(error, 'phone'),
       });
     }
-    if (findJob(job.id)?.state === 'done' || !findJob(job.id)) {
+    // A failed job keeps its file for the next run.
+    if (findJob(job.id)?.state !== 'failed') {
       removeJobFile(job.id);
     }
     releaseScreen();

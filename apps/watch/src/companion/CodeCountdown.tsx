@@ -16,6 +16,8 @@ import { useKeepScreenOn } from './useKeepScreenOn';
 
 const SECOND_MS = 1000;
 const DIGIT_GROUP_LENGTH = 3;
+/** The ring narrows above the code. */
+const INSTRUCTION_WIDTH_DP = 146;
 
 interface CodeCountdownProps {
   code: PairingCode;
@@ -51,7 +53,9 @@ export function CodeCountdown({
       label={t('pairing.timeLeft')}
     >
       <View style={styles.content}>
-        <Paragraph>{t('pairing.enterCode')}</Paragraph>
+        <View style={styles.instruction}>
+          <Paragraph>{t('pairing.enterCode')}</Paragraph>
+        </View>
         <RingValue testID="pairing-code" aria-label={[...digits].join(' ')}>
           {groupDigits(digits)}
         </RingValue>
@@ -68,8 +72,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingBottom: spacing.sm,
   },
+  instruction: { width: INSTRUCTION_WIDTH_DP },
   countdown: {
     ...watchTypography.secondary,
     color: darkColors.primaryText,
