@@ -23,8 +23,12 @@ export const scenes: Scene[] = [
       await captureScreen('app-preferences-delay');
       await swipeBack(page);
       await rotateCrown(page, 1600);
+      await page.getByLabel('Storage full').click();
       await pressControls(page, 'settings.preferences.autoSpacing');
       await captureScreen('app-preferences-toggles');
+      await swipeBack(page);
+      await pressControls(page, 'settings.storage.writeFailed');
+      await captureScreen('app-save-failed');
     },
   },
   {

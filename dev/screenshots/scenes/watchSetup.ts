@@ -46,17 +46,12 @@ export const scenes: Scene[] = [
       await changeSystemSetting(page, 'Nonet selected');
       await rotateCrown(page, 440);
       await captureScreen('app-first-run-language');
-      await pressControls(
-        page,
-        'settings.setup.addEnglish',
-        'common.done',
-        'settings.setup.tryIt',
-      );
-      await tapKeys(page, '43556');
-      await captureScreen('app-first-run-trial');
-      await tapKeys(page, ['action']);
+      await pressControls(page, 'settings.setup.addEnglish', 'common.done');
       await rotateCrown(page, 1200);
       await captureScreen('app-first-run-ready');
+      await pressControls(page, 'settings.setup.tryIt');
+      await tapKeys(page, '43556');
+      await captureScreen('app-first-run-trial');
     },
   },
   {

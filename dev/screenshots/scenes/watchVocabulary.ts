@@ -23,7 +23,19 @@ export const scenes: Scene[] = [
       await captureScreen('app-hidden-words');
       await getControl(page, 'hoof').click();
       await captureScreen('app-hidden-words-empty');
-      await pressControls(page, 'common.back', 'common.search');
+      await pressControls(
+        page,
+        'common.back',
+        'common.add',
+        'settings.dictionary.word',
+      );
+      await spellText(page, 'hangry');
+      await tapKeys(page, ['action']);
+      await pressControls(page, 'settings.dictionary.target');
+      await getControl(page, 'English').click();
+      await pressControls(page, 'common.save');
+      await captureScreen('app-word-duplicate');
+      await pressControls(page, 'common.done', 'common.search');
       await spellText(page, 'z');
       await tapKeys(page, ['action']);
       await captureScreen('app-dictionary-no-matches');

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
-import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
+import { spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { HapticPressable } from './HapticPressable';
 import { ROW_RADIUS } from './rimGeometry';
 import { useWatchScreen } from './useWatchScreen';
+
+const HEIGHT_RATIO = 0.23;
 
 /** Rounded top corners over half an ellipse, stretched to the button's size. */
 const ROUND_OUTLINE = {
@@ -49,12 +51,16 @@ function EdgeBackground({ isPressed }: { isPressed: boolean }): ReactElement {
 
 /** A screen's main action, shaped to follow the bottom edge. */
 export function EdgeButton({ label, onPress }: ButtonAction): ReactElement {
-  const { shape } = useWatchScreen();
+  const { shape, height } = useWatchScreen();
   return (
     <HapticPressable
       aria-label={label}
       hitSlop={spacing.xs}
-      style={[styles.button, styles[shape]]}
+      style={[
+        styles.button,
+        styles[shape],
+        { minHeight: height * HEIGHT_RATIO },
+      ]}
       onPress={onPress}
     >
       {({ pressed }) => (
@@ -73,12 +79,12 @@ const styles = StyleSheet.create({
   button: {
     alignSelf: 'center',
     justifyContent: 'center',
-    minHeight: MIN_TOUCH_TARGET_SIZE - spacing.xs,
+
     marginTop: spacing.xs,
     padding: spacing.sm,
   },
   round: {
-    width: '73%',
+    width: '71%',
     marginBottom: spacing.xs,
     paddingBottom: spacing.sm + spacing.xs,
   },

@@ -16,6 +16,8 @@ import { useRequiredContext } from '../../../../src/hooks/useRequiredContext';
 import { computeRimKeyframes, type RimKeyframe } from './rimGeometry';
 import { useWatchScreen } from './useWatchScreen';
 
+const OPACITY_BY_SCALE = { inputRange: [0, 0.9, 1], outputRange: [0, 1, 1] };
+
 export interface ScrollMetrics {
   scrollOffset: Animated.Value;
   contentHeight: number;
@@ -68,7 +70,7 @@ export function ScalingCell({
       });
     const scale = interpolateProperty('scale');
     return {
-      opacity: scale,
+      opacity: scale.interpolate(OPACITY_BY_SCALE),
       transform: [{ translateY: interpolateProperty('translateY') }, { scale }],
     };
   }, [screen, scrollOffset, top, height]);

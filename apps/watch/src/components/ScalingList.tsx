@@ -28,7 +28,7 @@ interface ScalingListProps<Item> extends ListHeaderProps {
   renderItem?: (item: Item, index: number) => ReactElement;
   /** Usually an `EdgeButton`. It follows the last row, or else the bottom edge. */
   footer?: ReactNode;
-  /** Centres rows that do not fill the screen. */
+  /** Centres the rows vertically and keeps their size, for a page of text. */
   isCentered?: boolean;
 }
 
@@ -66,7 +66,7 @@ export function ScalingList<Item>({
           renderItem={({ index }) => getRow(index)}
           keyExtractor={index => String(getRow(index)?.key)}
           CellRendererComponent={
-            screen.shape === 'round' ? ScalingCell : undefined
+            screen.shape === 'round' && !isCentered ? ScalingCell : undefined
           }
           ListHeaderComponent={<ListHeader {...headerProps} />}
           ListHeaderComponentStyle={isCentered && styles.stretched}

@@ -8,6 +8,9 @@ import { useWatchScreen } from './useWatchScreen';
 
 const FADE_HEIGHT_RATIOS = { round: 0.17, square: 0.08 };
 
+/** A smaller overflow hides only padding. */
+const MIN_OVERFLOW_DP = 8;
+
 function Fade({ height }: { height: number }): ReactElement {
   const gradientId = useId();
   return (
@@ -28,7 +31,7 @@ export const ScrollDecorations = memo(
   ({ scrollOffset, contentHeight }: ScrollMetrics) => {
     const screen = useWatchScreen();
     const maxScrollOffset = Math.floor(contentHeight - screen.height);
-    if (maxScrollOffset <= 0) {
+    if (maxScrollOffset < MIN_OVERFLOW_DP) {
       return null;
     }
     const fadeHeight = screen.height * FADE_HEIGHT_RATIOS[screen.shape];
@@ -75,7 +78,7 @@ const styles = StyleSheet.create({
   topFade: { position: 'absolute', top: 0, width: '100%' },
   bottomFade: {
     position: 'absolute',
-    bottom: 0,
+    bottom: -StyleSheet.hairlineWidth,
     width: '100%',
     transform: [{ rotate: '180deg' }],
   },

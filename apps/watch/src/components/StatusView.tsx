@@ -38,35 +38,46 @@ export function StatusView({
 }: StatusViewProps): ReactElement {
   const isSmallScreen = useIsSmallScreen();
   const iconSize = isSmallScreen || children ? 32 : 44;
-  const hasIconSpace = !(isSmallScreen && message && children);
+  const isCrowded = isSmallScreen && message !== undefined && Boolean(children);
+  const visibleIcon = isCrowded ? undefined : icon;
+  const isTitleAtTop = !(
+    visibleIcon ||
+    isLoading ||
+    screenTitle ||
+    headerProps.onBack
+  );
   const color = darkColors.accents[accent];
+  const footer = (children || action) && (
+    <>
+      {children}
+      {action && <EdgeButton {...action} />}
+    </>
+  );
+
   return (
     <ScalingList
       {...headerProps}
       title={screenTitle}
       isCentered
-      footer={
-        action && (
-          <>
-            {children}
-            <EdgeButton {...action} />
-          </>
-        )
-      }
+      footer={footer}
     >
       <View style={styles.summary} aria-live="polite">
         {isLoading && <ActivityIndicator size={iconSize} color={color} />}
-        {icon && hasIconSpace && (
-          <IconCircle name={icon} size={iconSize} color={color} />
+        {visibleIcon && (
+          <IconCircle name={visibleIcon} size={iconSize} color={color} />
         )}
-        <Paragraph variant="title">{title}</Paragraph>
+        <View style={[styles.title, isTitleAtTop && styles.topTitle]}>
+          <Paragraph variant="title">{title}</Paragraph>
+        </View>
         {message !== undefined && <Paragraph>{message}</Paragraph>}
       </View>
-      {!action && children}
     </ScalingList>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.xs / 2 },
+  title: { alignSelf: 'stretch' },
+  // Clears the rim of a round screen.
+  topTitle: { paddingTop: spacing.md, paddingHorizontal: '8%' },
 });

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MAX_MULTITAP_TIMEOUT_MS,
@@ -9,12 +9,11 @@ import { ControlGroup } from '../../components/ControlGroup';
 import { IconButton } from '../../components/IconButton';
 import { Paragraph } from '../../components/Paragraph';
 import { ProgressRing } from '../../components/ProgressRing';
-import { useCrown } from '../../runtime/useCrown';
+import { useCrownSteps } from '../../components/useCrownSteps';
 import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 
 const STEP_MS = 100;
-const CROWN_STEP_DP = 40;
 
 export function MultitapTimeoutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +21,6 @@ export function MultitapTimeoutScreen(): ReactElement {
   const timeoutMs = useWatchSelector(
     state => state.preferences.multitapTimeoutMs,
   );
-  const crownRemainder = useRef(0);
   const title = t('settings.preferences.multitapTimeout');
 
   function changeTimeout(stepCount: number): void {
@@ -35,15 +33,11 @@ export function MultitapTimeoutScreen(): ReactElement {
     }
   }
 
-  useCrown(distance => {
-    const totalDistance = crownRemainder.current + distance;
-    crownRemainder.current = totalDistance % CROWN_STEP_DP;
-    changeTimeout(Math.trunc(totalDistance / CROWN_STEP_DP));
-  });
+  useCrownSteps(changeTimeout);
 
   return (
     <ProgressRing progress={timeoutMs / MAX_MULTITAP_TIMEOUT_MS} label={title}>
-      <Paragraph variant="title">{title}</Paragraph>
+      <Paragraph>{title}</Paragraph>
       <RingValue aria-live="polite">
         {t('settings.preferences.seconds', { seconds: timeoutMs / 1000 })}
       </RingValue>
