@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { createPhoneApp } from './support/phoneApp';
 import { openPreview } from './support/preview';
-import { getControl, pressControls } from './support/watchApp';
+import { getControl } from './support/watchApp';
 
 const SAMPLE_WORDS = ['Nonet', 'parkrun', 'hangry', 'Späti', 'Okonomiyaki'];
 
@@ -16,7 +16,7 @@ test('moves every word to a new watch and a new phone through a backup file', as
   const phoneApp = await createPhoneApp(page);
 
   await test.step('pair and install Polish', async () => {
-    await pressControls(page, 'settings.pairing');
+    await getControl(page, 'Pairing').click();
     await phoneApp.pairWithWatch();
     await phoneApp.pressText('phone.packs.title');
     await phoneApp.pressButton('phone.packs.install', { language: 'Polski' });
@@ -35,9 +35,10 @@ test('moves every word to a new watch and a new phone through a backup file', as
   await test.step('replace and pair both devices', async () => {
     await page.getByText('Reinstall watch app').click();
     await page.getByText('Reinstall phone app').click();
-    await pressControls(page, 'settings.setup.skip', 'settings.pairing');
+    await getControl(page, 'Skip for now').click();
+    await getControl(page, 'Pairing').click();
     await phoneApp.pairWithWatch();
-    await pressControls(page, 'common.done');
+    await getControl(page, 'Done').click();
     await expect(watch.getByText('0 words')).toBeVisible();
   });
 
@@ -52,7 +53,7 @@ test('moves every word to a new watch and a new phone through a backup file', as
     ).toBeVisible();
   });
 
-  await pressControls(page, 'settings.dictionary.title');
+  await getControl(page, 'Dictionary').click();
   for (const word of SAMPLE_WORDS) {
     await expect(getControl(page, word)).toBeAttached();
   }

@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
-import { parsePreviewOptions } from '../../dev/preview/previewOptions';
-import { createI18n } from '../../src/localization/createI18n';
+import { createTranslator } from './translator';
 
 export type PhoneApp = Awaited<ReturnType<typeof createPhoneApp>>;
 
 /** Operates the preview's phone by string keys, so that it works in every interface language. */
 export async function createPhoneApp(page: Page) {
-  const { language } = parsePreviewOptions(new URL(page.url()).search);
-  const { t } = await createI18n({
-    deviceLanguageTags: [language],
-    getSelectedLanguage: () => null,
-    subscribe: () => () => {},
-  });
+  const t = await createTranslator(page);
   const phone = page.getByTestId('phone');
   const watch = page.getByTestId('watch');
 

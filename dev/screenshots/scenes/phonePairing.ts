@@ -16,6 +16,8 @@ export const scenes = [
     await page.getByText('Reinstall phone app').click();
     await phone.pressButton('phone.pair.title');
     await captureScreen('pair-permission');
+    await phone.pressButton('phone.connection.allow');
+    await captureScreen('pair-permission-blocked');
   }),
   createPhoneScene('phone-pairing', async (phone, { page, captureScreen }) => {
     const code = await phone.readPairingCode();

@@ -58,6 +58,10 @@ function isTitleRow(row: Row): boolean {
  * and narrower rows may precede a header.
  */
 export function findHeader(rows: readonly Row[]): Header | null {
+  const isInlineList = rows.length === 1 && listFilledCells(rows[0]).length > 2;
+  if (isInlineList) {
+    return null;
+  }
   let columnCountAbove = 0;
   for (const [rowIndex, row] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
     const columnCount = listFilledCells(row).length;

@@ -79,6 +79,10 @@ test('keeps "word" below the first entry as a word', () => {
   ]);
 });
 
+test('keeps "word" in a list on one line as a word', () => {
+  expect(importText('tea, word, milk').words).toEqual(['tea', 'word', 'milk']);
+});
+
 test('reports that a frequency column was ignored', () => {
   expect(importText('word,count\ncafé,12').hasIgnoredCells).toBe(true);
 });

@@ -14,7 +14,7 @@ const WORD_SPACE_COUNT_PATTERN = /^[^\s;,|]+ \d+$/;
 /** Soft hyphens, zero-width spaces and direction marks, which come with text copied from the web. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g;
 /** Papa Parse scans the rest of its chunk after each quoted row, so one large chunk takes quadratic time. */
-const CHUNK_LENGTH = 16_384;
+const LINES_PER_CHUNK = 4000;
 
 /** Returns the delimiter that comes first in most lines, because a replacement can contain the others. */
 function detectDelimiter(text: string): string {
@@ -56,11 +56,12 @@ export function parseRows(fileText: string): Row[] {
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_CHARACTER_PATTERN, '');
   const delimiter = detectDelimiter(text);
+  const meanLineLength = Math.ceil(text.length / text.split('\n').length);
   const rows: Row[] = [];
   let lineNumber = 1;
   const config = {
     delimiter,
-    chunkSize: CHUNK_LENGTH,
+    chunkSize: LINES_PER_CHUNK * meanLineLength,
     step: ({ data, errors }: Papa.ParseStepResult<string[]>) => {
       if (errors.length > 0) {
         throw new WordListError(

@@ -69,13 +69,15 @@ export function Button({
       {icon && !isBusy && (
         <Icon name={icon} size={20} color={palette[colors.label]} />
       )}
-      <PhoneText
-        variant={isCompact ? 'smallLabel' : 'label'}
-        color={colors.label}
-        isCentered
-      >
-        {label}
-      </PhoneText>
+      {label !== '' && (
+        <PhoneText
+          variant={isCompact ? 'smallLabel' : 'label'}
+          color={colors.label}
+          isCentered
+        >
+          {label}
+        </PhoneText>
+      )}
     </Pressable>
   );
 }

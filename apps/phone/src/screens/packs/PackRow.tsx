@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../../../src/components/Icon';
 import type { LanguageCode } from '../../../../../src/core/languages/languageCodes';
 import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
@@ -14,6 +14,9 @@ import { JobRow } from '../../components/transfer/JobRow';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import { usePalette } from '../../hooks/usePalette';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+
+/** A longer label, such as "Installieren", leaves too little width for the language name. */
+const MAX_INSTALL_LABEL_LENGTH = 8;
 
 /** Ignores a job that is done. */
 export function findPackJob(
@@ -47,6 +50,7 @@ export function PackRow({
   if (packJob) {
     return <JobRow job={packJob} title={name} leading={badge} />;
   }
+  const isIconOnly = t('common.install').length > MAX_INSTALL_LABEL_LENGTH;
   const size = formatFileSize(getBundledPack(code).archiveSize, t);
   return (
     <ListRow
@@ -66,18 +70,14 @@ export function PackRow({
           <Button
             variant="tonal"
             isCompact
-            label={t('common.install')}
+            icon={isIconOnly ? 'download' : undefined}
+            label={isIconOnly ? '' : t('common.install')}
             accessibilityLabel={t('phone.packs.install', { language: name })}
             isDisabled={watchName === null}
             onPress={() => companion.installPack(code)}
-            style={styles.install}
           />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  install: { maxWidth: '45%', paddingHorizontal: 14 },
-});
