@@ -17,9 +17,9 @@ export interface CaptureSettings {
   outputDirectory: string;
 }
 
-/** Browsers have no font scale. Icons, and the keyboard with its own text sizes, do not follow it. */
+/** Browsers have no font scale. The excluded elements set `allowFontScaling` to false. */
 function createFontScaleStyle(fontScale: number): string {
-  return `.device-screen :is([dir], input):not([aria-hidden], [data-testid="keyboard"] *) {
+  return `.device-screen :is([dir], input):not([aria-hidden], [data-testid="keyboard"] *, [data-testid="pairing-code"]) {
     font-size-adjust: ${INTER_X_HEIGHT_RATIO * fontScale} !important;
   }`;
 }

@@ -21,8 +21,8 @@ import { createWriteQueue } from './writeQueue';
 
 export type PersistedStore<State> = Store<State> & {
   dispatch: ThunkDispatch<State, undefined, UnknownAction>;
-  /** Resolves after every pending change has been written. */
-  flushStorage(): Promise<void>;
+  /** Writes every pending change. Resolves with false if a write failed. */
+  flushStorage(): Promise<boolean>;
 };
 
 interface PersistedStoreOptions<State> {
@@ -51,9 +51,9 @@ export async function createPersistedStore<State>({
   });
   let hasInvalidData = false;
 
-  async function flushStorage(): Promise<void> {
+  async function flushStorage(): Promise<boolean> {
     await persistor.flush();
-    writeQueue.writePendingValues();
+    return writeQueue.writePendingValues();
   }
 
   const flushMiddleware: Middleware = () => next => action => {

@@ -2,8 +2,9 @@ import type { KeyValueStorage } from '../core/storage/keyValueStorage';
 
 /** Keeps the latest unwritten value of each key, so that a failed write is repeated. */
 export interface WriteQueue {
-  enqueueValue(key: string, value: string): Promise<void>;
-  writePendingValues(): void;
+  enqueueValue(key: string, value: string): Promise<unknown>;
+  /** Returns false if a value could not be written. */
+  writePendingValues(): boolean;
 }
 
 export function createWriteQueue(
@@ -12,7 +13,7 @@ export function createWriteQueue(
 ): WriteQueue {
   const pendingValues = new Map<string, string>();
 
-  function writePendingValues(): void {
+  function writePendingValues(): boolean {
     for (const [key, value] of pendingValues) {
       try {
         storage.setString(key, value);
@@ -21,6 +22,7 @@ export function createWriteQueue(
         onWriteFailure();
       }
     }
+    return pendingValues.size === 0;
   }
 
   return {
