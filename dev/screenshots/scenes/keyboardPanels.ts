@@ -69,9 +69,7 @@ export const scenes: Scene[] = [
     device: 'watch',
     async run({ page, captureScreen }) {
       const stalledRoutes: Route[] = [];
-      await page.route('**/emoji/catalog.json', route =>
-        stalledRoutes.push(route),
-      );
+      await page.route('**/catalog*.json', route => stalledRoutes.push(route));
       await tapKeys(page, ['emoji']);
       await captureScreen('panel-emoji-loading');
       await Promise.all(stalledRoutes.map(route => route.abort()));

@@ -36,6 +36,7 @@ function UnmemoizedEmojiCell({
     >
       {/* Not AppText: Inter has monochrome glyphs for some emojis. */}
       <Text
+        aria-hidden
         allowFontScaling={false}
         style={[styles.emoji, { fontSize: height * FONT_SIZE_RATIO }]}
       >
