@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardView } from '../../../../src/components/keyboard/KeyboardView';
 import type {
   KeyboardController,
@@ -6,15 +6,12 @@ import type {
 } from '../../../../src/core/input/keyboardController';
 import type { KeyboardSnapshot } from '../../../../src/core/input/keyboardSnapshot';
 import type { KeyId } from '../../../../src/core/touch/keyboardLayout';
-import { useCrown } from '../runtime/useCrown';
+import { useCrownSteps } from '../components/useCrownSteps';
 import { useHaptics } from '../runtime/useHaptics';
 import { useWatchRuntime } from '../runtime/WatchProvider';
 import { BackKey } from './BackKey';
 import { isPanelName, type PanelRoute } from './panels/PanelHost';
 import { useKeyboardInteraction } from './useKeyboardInteraction';
-
-/** In dp. A little less than one detent of a rotating bezel. */
-const CROWN_STEP_DISTANCE = 40;
 
 const DESTINATION_KEYS: Record<KeyboardDestination, KeyId> = {
   symbols: 'star',
@@ -63,16 +60,7 @@ export function Keypad({
     });
   }, [controller, hiddenKeys, onOpenPanel, playHaptic, settingsLauncher]);
 
-  const crownDistance = useRef(0);
-  useCrown(distance => {
-    crownDistance.current += distance;
-    const stepCount = Math.trunc(crownDistance.current / CROWN_STEP_DISTANCE);
-    if (stepCount !== 0) {
-      crownDistance.current = 0;
-      playHaptic('tick');
-      controller.rotateCrown(stepCount);
-    }
-  });
+  useCrownSteps(controller.rotateCrown);
 
   return (
     <KeyboardView
