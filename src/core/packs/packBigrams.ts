@@ -1,3 +1,4 @@
+import { findPartitionPoint } from './binarySearch';
 import type { LanguagePack } from './languagePack';
 import { STEPS_PER_DECADE } from './packFormat';
 
@@ -11,6 +12,25 @@ export interface Successors {
 
 function toProbability(cost: number): number {
   return 10 ** (-cost / STEPS_PER_DECADE);
+}
+
+/** Returns -1 for a word in no bigram. The vocabulary is ordered by descending frequency. */
+function findVocabularyId(
+  { sections }: LanguagePack,
+  wordIndex: number,
+): number {
+  const { bigramVocabulary, wordFrequencies } = sections;
+
+  function countWordsAbove(frequency: number): number {
+    return findPartitionPoint(
+      bigramVocabulary.length,
+      id => wordFrequencies[bigramVocabulary[id]] > frequency,
+    );
+  }
+
+  return bigramVocabulary
+    .subarray(0, countWordsAbove(wordFrequencies[wordIndex] - 1))
+    .indexOf(wordIndex, countWordsAbove(wordFrequencies[wordIndex]));
 }
 
 function readSuccessors({ sections }: LanguagePack, id: number): Successors {
@@ -33,7 +53,7 @@ export function getWordSuccessors(
   pack: LanguagePack,
   wordIndex: number,
 ): Successors {
-  const id = pack.sections.bigramVocabulary.indexOf(wordIndex);
+  const id = findVocabularyId(pack, wordIndex);
   return id === -1 ? NO_SUCCESSORS : readSuccessors(pack, id);
 }
 
@@ -47,12 +67,8 @@ export function getSuccessorProbability(
   { ids, costs }: Successors,
   wordIndex: number,
 ): number {
-  if (ids.length === 0) {
-    return 0;
-  }
-  const position = ids.indexOf(
-    pack.sections.bigramVocabulary.indexOf(wordIndex),
-  );
+  const id = findVocabularyId(pack, wordIndex);
+  const position = id === -1 ? -1 : ids.indexOf(id);
   return position === -1 ? 0 : toProbability(costs[position]);
 }
 

@@ -1,3 +1,4 @@
+import { findPartitionPoint } from './binarySearch';
 import type { LanguagePack } from './languagePack';
 import { MAX_BYTE, STEPS_PER_DECADE, WORDS_PER_BLOCK } from './packFormat';
 
@@ -50,17 +51,10 @@ export function readSpelling(pack: LanguagePack, wordIndex: number): Spelling {
 /** Returns the position in `markedWords` of the first digit key that is not below `digits`. */
 function findMarkedWordPosition(pack: LanguagePack, digits: string): number {
   const { markedWords } = pack.sections;
-  let low = 0;
-  let high = markedWords.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (readSpelling(pack, markedWords[middle]).digitKey < digits) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findPartitionPoint(
+    markedWords.length,
+    position => readSpelling(pack, markedWords[position]).digitKey < digits,
+  );
 }
 
 /** Orders by descending frequency. Without a JIT, sorting numeric keys is much faster than a comparator. */

@@ -48,7 +48,7 @@ export function createPredictor(sources: PredictionSources): Predictor {
     findCandidates: digits => findMatches(sources, digits),
     chooseHighlightedIndex: (candidates, context) =>
       chooseHighlight(
-        createLanguageModel(sources, context).root,
+        createLanguageModel(sources, context).lexicon,
         candidates,
         context,
       ),

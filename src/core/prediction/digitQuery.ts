@@ -1,4 +1,7 @@
-import { toLetterKey } from '../languages/digitKey';
+import type { WordKey } from '../dictionary/wordTable';
+import { PUNCTUATION_DIGIT, toLetterKey } from '../languages/digitKey';
+import { isLanguageCode } from '../languages/languageCodes';
+import { getLanguage } from '../languages/languages';
 
 export interface DigitQuery {
   digits: string;
@@ -31,4 +34,17 @@ export function hasTypedMarks(
     }
   }
   return matchedLength === digits.length;
+}
+
+/** An elision such as "c'" is no word by itself, so without key 1 it must not outrank "a". */
+export function isUntypedElision(
+  { text, source, digitKey }: WordKey,
+  { digits }: DigitQuery,
+): boolean {
+  return (
+    digitKey.endsWith(PUNCTUATION_DIGIT) &&
+    digitKey !== digits &&
+    isLanguageCode(source) &&
+    getLanguage(source).elisions.includes(text)
+  );
 }

@@ -102,7 +102,7 @@ describe('an offensive word', () => {
 
 describe('elisions', () => {
   const french = createPack(
-    { abricotier: 2, bonjour: 5, "l'": 7, "j'ai": 6.5, ai: 6 },
+    { abricotier: 2, bonjour: 5, "l'": 7, "j'ai": 6.5, ai: 6, k: 3 },
     { languageCode: 'fr' },
   );
 
@@ -124,6 +124,10 @@ describe('elisions', () => {
     ];
 
     expect(findTexts('3126685', [french], { words })).toEqual(["d'Anouk"]);
+  });
+
+  test('rank after exact matches while their apostrophe is not typed', () => {
+    expect(findTexts('5', [french])).toEqual(['k', "l'", "j'ai"]);
   });
 
   test('do not precede a consonant', () => {

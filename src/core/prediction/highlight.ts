@@ -1,7 +1,7 @@
 import { toLetterKey } from '../languages/digitKey';
 import {
   estimateWords,
-  type LexiconNode,
+  type Lexicon,
   type WordEstimate,
 } from './model/lexicon';
 import type { Candidate, WordContext } from './predictor';
@@ -27,7 +27,7 @@ function scoreInContext(
 
 /** Returns the index of the likeliest visible exact match. `lexicon` must be built for `context`. */
 export function chooseHighlight(
-  lexicon: LexiconNode,
+  lexicon: Lexicon,
   candidates: readonly Candidate[],
   context: WordContext,
 ): number {

@@ -1,4 +1,4 @@
-import { createDigitQuery } from './digitQuery';
+import { createDigitQuery, isUntypedElision } from './digitQuery';
 import { findPackMatches } from './packMatches';
 import type { PredictionSources } from './predictionSources';
 import { CANDIDATE_COUNT, rankMatches, type Match } from './ranking';
@@ -10,10 +10,12 @@ export function findStoredMatches(
   digits: string,
 ): Match[] {
   const query = createDigitQuery(digits);
-  return rankMatches(
-    sources,
-    findUserMatches(sources, query).concat(
-      findPackMatches(sources, query, CANDIDATE_COUNT),
-    ),
-  );
+  const matches = findUserMatches(sources, query)
+    .concat(findPackMatches(sources, query, CANDIDATE_COUNT))
+    .map(match =>
+      match.isExactMatch && isUntypedElision(match, query)
+        ? { ...match, isExactMatch: false }
+        : match,
+    );
+  return rankMatches(sources, matches);
 }

@@ -1,18 +1,18 @@
 import { getBigramsAfter } from '../../dictionary/bigramTable';
 import type { PredictionSources } from '../predictionSources';
 import type { WordContext } from '../predictor';
-import { MergedLexiconNode, type ModelComponent } from './lexicon';
+import type { ModelComponent } from './lexicon';
 import { createPackComponents } from './packComponents';
-import { countTableUsage, summarizeBigrams } from './usageStatistics';
+import { countBigramUses, countTableUsage } from './usageStatistics';
 import { createUserComponent } from './userComponent';
 
 /** The share of the user's word counts, once they far exceed `USAGE_PRIOR_COUNT`. */
-const MAX_USAGE_SHARE = 0.2;
+const MAX_USAGE_SHARE = 0.15;
 const USAGE_PRIOR_COUNT = 2000;
 
 /** The user's bigrams compete with this count, plus a count for each distinct bigram (Witten-Bell smoothing). */
-const BIGRAM_PRIOR_COUNT = 20;
-const PRIOR_COUNT_PER_BIGRAM = 2;
+const BIGRAM_PRIOR_COUNT = 30;
+const PRIOR_COUNT_PER_BIGRAM = 4;
 
 /** Estimates P(word | context) by interpolating the user's bigrams, the user's word counts and the packs. */
 export function createLanguageModel(
@@ -20,14 +20,13 @@ export function createLanguageModel(
   context: WordContext,
 ): ModelComponent {
   const { packs, dictionary } = sources;
-  const { bigrams, totalCount } = summarizeBigrams(
+  const bigrams =
     context.previousWord === null
       ? []
-      : getBigramsAfter(dictionary.bigrams, context.previousWord),
-  );
+      : getBigramsAfter(dictionary.bigrams, context.previousWord);
   const priorCount =
     BIGRAM_PRIOR_COUNT + PRIOR_COUNT_PER_BIGRAM * bigrams.length;
-  const probabilityPerBigramUse = 1 / (totalCount + priorCount);
+  const probabilityPerBigramUse = 1 / (countBigramUses(bigrams) + priorCount);
   const backoffShare = priorCount * probabilityPerBigramUse;
 
   const usageCount = countTableUsage(dictionary.words).total;
@@ -50,7 +49,7 @@ export function createLanguageModel(
     }),
   ];
   return {
-    root: new MergedLexiconNode(components.map(component => component.root)),
+    lexicon: components.flatMap(component => component.lexicon),
     listNextWords: maxCount =>
       components.flatMap(component => component.listNextWords(maxCount)),
   };

@@ -20,9 +20,12 @@ export interface LexiconNode {
   listWords(): WordEstimate[];
 }
 
+/** The roots of the tries of all model components. */
+export type Lexicon = readonly LexiconNode[];
+
 /** One term of the language model. The probabilities of all terms add up. */
 export interface ModelComponent {
-  readonly root: LexiconNode;
+  readonly lexicon: Lexicon;
   /** Returns up to `maxCount` likely words that need no typed digit. */
   listNextWords(maxCount: number): WordEstimate[];
 }
@@ -49,41 +52,18 @@ export function sumEstimates(
   );
 }
 
-/** The same prefix in several tries. */
-export class MergedLexiconNode implements LexiconNode {
-  readonly bestProbability: number;
-  private readonly nodes: readonly LexiconNode[];
-
-  constructor(nodes: readonly LexiconNode[]) {
-    this.nodes = nodes;
-    this.bestProbability = nodes.reduce(
-      (sum, node) => sum + node.bestProbability,
-      0,
-    );
-  }
-
-  findChild(digit: number): LexiconNode | null {
-    const children = this.nodes
-      .map(node => node.findChild(digit))
-      .filter(child => child !== null);
-    return children.length > 1
-      ? new MergedLexiconNode(children)
-      : children[0] ?? null;
-  }
-
-  listWords(): WordEstimate[] {
-    return this.nodes.flatMap(node => node.listWords());
-  }
-}
-
-/** Returns each word of `letterKey` once, likeliest first. */
-export function estimateWords(
-  root: LexiconNode,
-  letterKey: string,
-): WordEstimate[] {
+function listTrieWords(root: LexiconNode, letterKey: string): WordEstimate[] {
   let node: LexiconNode | null = root;
   for (let depth = 0; node && depth < letterKey.length; depth++) {
     node = node.findChild(Number(letterKey[depth]));
   }
-  return sumEstimates(node?.listWords() ?? []);
+  return node?.listWords() ?? [];
+}
+
+/** Returns each word of `letterKey` once, likeliest first. */
+export function estimateWords(
+  lexicon: Lexicon,
+  letterKey: string,
+): WordEstimate[] {
+  return sumEstimates(lexicon.flatMap(root => listTrieWords(root, letterKey)));
 }

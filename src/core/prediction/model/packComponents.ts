@@ -31,7 +31,7 @@ import {
 } from './lexicon';
 
 /** The share of a pack's estimate that depends on the previous word. */
-const BIGRAM_WEIGHT = 0.8;
+const BIGRAM_WEIGHT = 0.9;
 
 /** How much likelier the language of the last commit is than each other language. */
 const CURRENT_LANGUAGE_ODDS = 5;
@@ -79,12 +79,11 @@ function estimateWord(
 
 class PackLexiconNode implements LexiconNode {
   readonly bestProbability: number;
-  private readonly context: PackContext;
-  private readonly node: PackNode;
 
-  constructor(context: PackContext, node: PackNode) {
-    this.context = context;
-    this.node = node;
+  constructor(
+    private readonly context: PackContext,
+    private readonly node: PackNode,
+  ) {
     this.bestProbability =
       context.share * zipfToProbability(node.bestFrequency / STEPS_PER_DECADE);
   }
@@ -105,7 +104,7 @@ function createPackComponent(context: PackContext): ModelComponent {
   const { pack, successors } = context;
   const rootNode = getRootNode(pack);
   return {
-    root: new PackLexiconNode(context, rootNode),
+    lexicon: [new PackLexiconNode(context, rootNode)],
     listNextWords(maxCount) {
       const wordIndexes = new Set([
         ...listSuccessorWords(pack, successors, maxCount),

@@ -12,12 +12,6 @@ interface UsageCounts {
   max: number;
 }
 
-/** The words that the user typed after one previous word. */
-export interface UserSuccessors {
-  bigrams: Group<Bigram>;
-  totalCount: number;
-}
-
 function combineCounts(parts: readonly UsageCounts[]): UsageCounts {
   return {
     total: parts.reduce((sum, part) => sum + part.total, 0),
@@ -25,27 +19,20 @@ function combineCounts(parts: readonly UsageCounts[]): UsageCounts {
   };
 }
 
-const countGroupUsage = memoizeByIdentity((group: Group<Word>) =>
+export const countGroupUsage = memoizeByIdentity((group: Group<Word>) =>
   combineCounts(
     group.map(({ frequency }) => ({ total: frequency, max: frequency })),
   ),
 );
 
-const countBucketUsage = memoizeByIdentity((bucket: Bucket<Word>) =>
+export const countBucketUsage = memoizeByIdentity((bucket: Bucket<Word>) =>
   combineCounts(Object.values(bucket).map(countGroupUsage)),
 );
 
-export function countUsage(buckets: readonly Bucket<Word>[]): UsageCounts {
-  return combineCounts(buckets.map(countBucketUsage));
-}
-
 export const countTableUsage = memoizeByIdentity((table: WordTable) =>
-  countUsage(listBuckets(table)),
+  combineCounts(listBuckets(table).map(countBucketUsage)),
 );
 
-export const summarizeBigrams = memoizeByIdentity(
-  (bigrams: Group<Bigram>): UserSuccessors => ({
-    bigrams,
-    totalCount: bigrams.reduce((sum, bigram) => sum + bigram.count, 0),
-  }),
+export const countBigramUses = memoizeByIdentity((bigrams: Group<Bigram>) =>
+  bigrams.reduce((sum, bigram) => sum + bigram.count, 0),
 );

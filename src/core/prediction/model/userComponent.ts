@@ -1,9 +1,10 @@
 import { memoizeByIdentity } from '../../common/memoizeByIdentity';
 import type { Bigram } from '../../dictionary/bigramTable';
 import { getCustomDigits } from '../../dictionary/diacritics';
-import type { Group } from '../../dictionary/groupedTable';
+import { getBucket, getGroup, type Group } from '../../dictionary/groupedTable';
 import {
   findWord,
+  WORD_BUCKET_KEY_LENGTH,
   WORD_GROUP_KEY_LENGTH,
   type Word,
   type WordSource,
@@ -13,18 +14,16 @@ import { computeDigitKey } from '../../languages/digitKey';
 import type { PredictionSources } from '../predictionSources';
 import { getUserMatch, isWordAvailable } from '../userMatches';
 import {
-  findGroupWords,
-  listPrefixBuckets,
+  indexGroup,
   listWordTables,
   type IndexedWord,
 } from '../wordTableIndex';
+import type { LexiconNode, ModelComponent, WordEstimate } from './lexicon';
 import {
-  MergedLexiconNode,
-  type LexiconNode,
-  type ModelComponent,
-  type WordEstimate,
-} from './lexicon';
-import { countUsage } from './usageStatistics';
+  countBucketUsage,
+  countGroupUsage,
+  countTableUsage,
+} from './usageStatistics';
 
 /** Stands in for the pack probability of a word that the user defined. */
 const USER_DEFINED_PROBABILITY = 1e-5;
@@ -79,34 +78,67 @@ function estimateWord(
   };
 }
 
+/** Follows the table's buckets and groups for the first digits, and filters one group after them. */
 class TableLexiconNode implements LexiconNode {
+  readonly bestProbability: number;
+
   constructor(
     private readonly context: UserContext,
     private readonly table: WordTable,
     private readonly prefix: string,
     /** The words of the prefix's group that start with the prefix. */
     private readonly entries: readonly IndexedWord[],
-    readonly bestProbability: number,
-  ) {}
+    private readonly maxUsageCount: number,
+  ) {
+    this.bestProbability =
+      maxUsageCount * context.probabilityPerUse + USER_DEFINED_PROBABILITY;
+  }
 
   findChild(digit: number): LexiconNode | null {
-    const { context, table } = this;
     const prefix = this.prefix + digit;
-    const entries =
-      prefix.length > WORD_GROUP_KEY_LENGTH
-        ? this.entries.filter(entry => entry.letterKey.startsWith(prefix))
-        : findGroupWords(table, prefix);
-    const bestProbability =
-      prefix.length < WORD_GROUP_KEY_LENGTH
-        ? countUsage(listPrefixBuckets(table, prefix)).max *
-            context.probabilityPerUse +
-          USER_DEFINED_PROBABILITY
-        : entries.reduce(
-            (max, { word }) => Math.max(max, estimateUnigram(context, word)),
-            0,
-          );
-    return bestProbability > 0
-      ? new TableLexiconNode(context, table, prefix, entries, bestProbability)
+    return prefix.length > WORD_GROUP_KEY_LENGTH
+      ? this.filterEntries(prefix)
+      : this.openGroup(prefix);
+  }
+
+  private openGroup(prefix: string): LexiconNode | null {
+    const { context, table } = this;
+    const bucketKey = prefix.slice(0, WORD_BUCKET_KEY_LENGTH);
+    const group = getGroup(table, { bucketKey, groupKey: prefix });
+    let { maxUsageCount } = this;
+    if (prefix.length === WORD_BUCKET_KEY_LENGTH) {
+      maxUsageCount = countBucketUsage(getBucket(table, bucketKey)).max;
+    } else if (prefix.length === WORD_GROUP_KEY_LENGTH) {
+      if (group.length === 0) {
+        return null;
+      }
+      maxUsageCount = countGroupUsage(group).max;
+    }
+    return new TableLexiconNode(
+      context,
+      table,
+      prefix,
+      indexGroup(group),
+      maxUsageCount,
+    );
+  }
+
+  private filterEntries(prefix: string): LexiconNode | null {
+    const entries = this.entries.filter(entry =>
+      entry.letterKey.startsWith(prefix),
+    );
+    const maxUsageCount = entries.reduce(
+      (max, { word }) => Math.max(max, word.frequency),
+      0,
+    );
+    return entries.length > 0
+      ? new TableLexiconNode(
+          this.context,
+          this.table,
+          prefix,
+          entries,
+          maxUsageCount,
+        )
       : null;
   }
 
@@ -141,11 +173,12 @@ function listNextWords(context: UserContext, maxCount: number): WordEstimate[] {
 
 /** Covers added words, learned words and alias triggers. */
 export function createUserComponent(context: UserContext): ModelComponent {
-  const roots = listWordTables(context.sources.dictionary).map(
-    table => new TableLexiconNode(context, table, '', [], 1),
+  const lexicon = listWordTables(context.sources.dictionary).map(
+    table =>
+      new TableLexiconNode(context, table, '', [], countTableUsage(table).max),
   );
   return {
-    root: new MergedLexiconNode(roots),
+    lexicon,
     listNextWords: maxCount => listNextWords(context, maxCount),
   };
 }

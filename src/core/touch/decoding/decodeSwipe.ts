@@ -8,7 +8,10 @@ import { getHiddenWordSet, type Match } from '../../prediction/ranking';
 import { toLetterKey } from '../../languages/digitKey';
 import type { DecodedWord, SwipeSample } from '../touchDecoder';
 import { searchSequences, type DecodedSequence } from './searchSequences';
-import { createSwipeAlignment } from './swipeAlignment';
+import { createSwipeLattice } from './swipeLattice';
+
+const SWIPE_SEQUENCE_COUNT = 6;
+const MAX_SWIPE_STEP_COUNT = 400;
 
 const SWIPE_CANDIDATE_COUNT = 15;
 
@@ -32,17 +35,21 @@ export function decodeSwipe(
   literalDigits: string,
   context: WordContext,
 ): DecodedWord {
-  const lexicon = createLanguageModel(sources, context).root;
+  const { lexicon } = createLanguageModel(sources, context);
   const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
   const literalMatches = findMatches(sources, literalDigits);
   const candidates =
     samples.length === 0
       ? []
       : mergeSequences(
-          searchSequences(
-            { lexicon, hiddenWords, literalDigits },
-            createSwipeAlignment(samples),
-          ),
+          searchSequences({
+            lattice: createSwipeLattice(samples),
+            lexicon,
+            hiddenWords,
+            literalDigits,
+            sequenceCount: SWIPE_SEQUENCE_COUNT,
+            maxStepCount: MAX_SWIPE_STEP_COUNT,
+          }),
         );
   if (candidates.length === 0) {
     return {

@@ -5,14 +5,17 @@ import { createLanguageModel } from '../../prediction/model/languageModel';
 import {
   estimateWords,
   zipfToProbability,
-  type LexiconNode,
+  type Lexicon,
 } from '../../prediction/model/lexicon';
 import type { PredictionSources } from '../../prediction/predictionSources';
 import type { WordContext } from '../../prediction/predictor';
 import { getHiddenWordSet, type Match } from '../../prediction/ranking';
 import type { DecodedWord, KeyTap } from '../touchDecoder';
 import { searchSequences, type DecodedSequence } from './searchSequences';
-import { createTapAlignment } from './tapAlignment';
+import { createTapLattice } from './tapLattice';
+
+const TAP_SEQUENCE_COUNT = 3;
+const MAX_TAP_STEP_COUNT = 100;
 
 const ALTERNATIVE_INDEX = 2;
 
@@ -36,12 +39,12 @@ function interpretSequence({
   digits,
   touchCost,
   words,
-  node,
+  prefixProbability,
 }: DecodedSequence): Interpretation {
-  // `bestProbability` ignores marks, so it says nothing about a sequence with one.
+  // `prefixProbability` ignores marks, so it says nothing about a sequence with one.
   const completionProbability = digits.includes(PUNCTUATION_DIGIT)
     ? 0
-    : COMPLETION_WEIGHT * node.bestProbability;
+    : COMPLETION_WEIGHT * prefixProbability;
   const probability = (words[0]?.probability ?? 0) + completionProbability;
   return {
     digits,
@@ -51,7 +54,7 @@ function interpretSequence({
 }
 
 /** Returns the probability that the last mark in `digits` is punctuation between words. */
-function estimatePunctuation(lexicon: LexiconNode, digits: string): number {
+function estimatePunctuation(lexicon: Lexicon, digits: string): number {
   const markIndex = digits.lastIndexOf(PUNCTUATION_DIGIT);
   if (markIndex === -1) {
     return 0;
@@ -71,7 +74,7 @@ function estimatePunctuation(lexicon: LexiconNode, digits: string): number {
 
 /** Covers what the lexicon lacks: elisions, compounds, punctuation and unknown words. */
 function interpretLiterally(
-  lexicon: LexiconNode,
+  lexicon: Lexicon,
   digits: string,
   [firstMatch]: readonly (Match | undefined)[],
 ): Interpretation {
@@ -106,15 +109,19 @@ export function decodeTaps(
   taps: readonly KeyTap[],
   context: WordContext,
 ): DecodedWord {
-  const lexicon = createLanguageModel(sources, context).root;
+  const { lexicon } = createLanguageModel(sources, context);
   const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
   const literalDigits = taps.map(tap => tap.digit).join('');
   const literalMatches = findMatches(sources, literalDigits);
 
-  const interpretations = searchSequences(
-    { lexicon, hiddenWords, literalDigits },
-    createTapAlignment(taps),
-  ).map(interpretSequence);
+  const interpretations = searchSequences({
+    lattice: createTapLattice(taps),
+    lexicon,
+    hiddenWords,
+    literalDigits,
+    sequenceCount: TAP_SEQUENCE_COUNT,
+    maxStepCount: MAX_TAP_STEP_COUNT,
+  }).map(interpretSequence);
   const literal =
     interpretations.find(
       ({ digits, bestWord }) => digits === literalDigits && bestWord,

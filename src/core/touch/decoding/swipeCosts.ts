@@ -1,24 +1,22 @@
-import { computeKeyCost, getKeyCenter, GRID_DIGITS } from './keyCost';
+import {
+  computeKeyCost,
+  findNearestDigit,
+  getKeyCenter,
+  GRID_DIGITS,
+} from './keyCost';
 import { measureDistance, type PathPoint } from './swipePath';
 
-/** A swipe aims less precisely than a tap. */
-const KEY_COST_WEIGHT = 0.8;
-
-/** The cost of any key, which favours the sequence with fewer keys on the same path. */
-const KEY_INSERTION_COST = 0.5;
-const SPEED_EXCESS_WEIGHT = 1;
+/** Prices a key that the finger passed faster than it passes most keys. */
+const SPEED_EXCESS_WEIGHT = 2.5;
 
 /** The cost per key unit by which the path between two keys exceeds a straight line. */
-const DETOUR_WEIGHT = 10;
-
-/** The detour, as a fraction of the straight line, that a naturally curved stroke has. */
-const CURVATURE_TOLERANCE = 0.01;
+const DETOUR_WEIGHT = 14;
 
 /** Prices a pause that is on no key of the word. The limit allows for hesitation. */
 const SLOWDOWN_WEIGHT = 4;
 const MAX_PAUSE_COST = 3;
 
-/** A longer segment is not considered. */
+/** A costlier segment is not considered. */
 const MAX_SEGMENT_COST = 10;
 
 /** The costs of aligning keys with the points of one path, indexed by point. */
@@ -27,6 +25,8 @@ export interface SwipeCosts {
   keyCosts: Readonly<Record<number, readonly number[]>>;
   /** Element `n` of a point's list is the cost of reaching the next key `n + 1` points later. */
   segmentCosts: readonly (readonly number[])[];
+  /** The lowest cost of the path before a key at the point, with any keys. */
+  precedingCosts: readonly number[];
   /** The lowest cost of the rest of the path after a key at the point. */
   remainingCosts: readonly number[];
 }
@@ -35,8 +35,7 @@ function listKeyCosts(path: readonly PathPoint[], digit: number): number[] {
   const keyCenter = getKeyCenter(digit);
   return path.map(
     point =>
-      KEY_INSERTION_COST +
-      KEY_COST_WEIGHT * computeKeyCost(point, keyCenter) +
+      computeKeyCost(point.target, keyCenter) +
       SPEED_EXCESS_WEIGHT * point.speedExcess,
   );
 }
@@ -54,9 +53,8 @@ function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
         SLOWDOWN_WEIGHT * path[end - 2].slowdown,
       );
     }
-    const straightLength = measureDistance(path[start], path[end]);
-    const detour = pathLength - straightLength * (1 + CURVATURE_TOLERANCE);
-    const cost = DETOUR_WEIGHT * Math.max(0, detour) + pauseCost;
+    const detour = pathLength - measureDistance(path[start], path[end]);
+    const cost = DETOUR_WEIGHT * detour + pauseCost;
     if (cost > MAX_SEGMENT_COST) {
       break;
     }
@@ -65,14 +63,31 @@ function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
   return costs;
 }
 
-function listRemainingCosts(
-  keyCosts: readonly (readonly number[])[],
+function listPrecedingCosts(
+  minKeyCosts: readonly number[],
   segmentCosts: SwipeCosts['segmentCosts'],
 ): number[] {
-  const minKeyCosts = segmentCosts.map((_, index) =>
-    keyCosts.reduce((min, costs) => Math.min(min, costs[index]), Infinity),
+  const precedingCosts = minKeyCosts.map((_, index) =>
+    index === 0 ? 0 : Infinity,
   );
-  const remainingCosts = segmentCosts.map(() => 0);
+  segmentCosts.forEach((costs, start) => {
+    const startCost = precedingCosts[start] + minKeyCosts[start];
+    for (let offset = 0; offset < costs.length; offset++) {
+      const end = start + offset + 1;
+      precedingCosts[end] = Math.min(
+        precedingCosts[end],
+        startCost + costs[offset],
+      );
+    }
+  });
+  return precedingCosts;
+}
+
+function listRemainingCosts(
+  minKeyCosts: readonly number[],
+  segmentCosts: SwipeCosts['segmentCosts'],
+): number[] {
+  const remainingCosts = minKeyCosts.map(() => 0);
   for (let start = segmentCosts.length - 2; start >= 0; start--) {
     remainingCosts[start] = segmentCosts[start].reduce((min, cost, offset) => {
       const end = start + offset + 1;
@@ -86,10 +101,14 @@ export function computeSwipeCosts(path: readonly PathPoint[]): SwipeCosts {
   const keyCosts = Object.fromEntries(
     GRID_DIGITS.map(digit => [digit, listKeyCosts(path, digit)]),
   );
-  const segmentCosts = path.map((_, start) => listSegmentCosts(path, start));
-  const remainingCosts = listRemainingCosts(
-    Object.values(keyCosts),
-    segmentCosts,
+  const minKeyCosts = path.map(
+    (point, index) => keyCosts[findNearestDigit(point)][index],
   );
-  return { keyCosts, segmentCosts, remainingCosts };
+  const segmentCosts = path.map((_, start) => listSegmentCosts(path, start));
+  return {
+    keyCosts,
+    segmentCosts,
+    precedingCosts: listPrecedingCosts(minKeyCosts, segmentCosts),
+    remainingCosts: listRemainingCosts(minKeyCosts, segmentCosts),
+  };
 }

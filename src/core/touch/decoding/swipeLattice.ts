@@ -1,0 +1,100 @@
+import type { SwipeSample } from '../touchDecoder';
+import { GRID_DIGITS } from './keyCost';
+import { sortEdges, type LatticeEdge, type LatticeState } from './lattice';
+import { computeSwipeCosts, type SwipeCosts } from './swipeCosts';
+import { createSwipePath } from './swipePath';
+
+/** The cost of using a key again without moving. */
+const REPEAT_COST = 0.2;
+
+/** A key or a segment that makes the best alignment this much costlier is left out. */
+const MAX_EDGE_COST = 9;
+
+/** Refunded per path point. Every word gets the same total, but the search reaches long words sooner. */
+const PROGRESS_BONUS = 0.15;
+
+/** A path point at which the finger may have aimed at the key of `digit`. */
+interface Anchor extends LatticeState {
+  digit: number;
+  pointIndex: number;
+  /** The key's cost plus the lowest cost of the rest of the path. */
+  cost: number;
+}
+
+/**
+ * Keeps the two ends of the path, and the points where the best alignment that
+ * includes the key has a local minimum: its corners, pauses and closest passes.
+ */
+function findAnchors(
+  { keyCosts, precedingCosts, remainingCosts }: SwipeCosts,
+  digit: number,
+): Anchor[] {
+  const lastIndex = remainingCosts.length - 1;
+  const totalCosts = keyCosts[digit].map(
+    (keyCost, index) => precedingCosts[index] + keyCost + remainingCosts[index],
+  );
+  const anchors: Anchor[] = [];
+  totalCosts.forEach((totalCost, pointIndex) => {
+    const isFinal = pointIndex === lastIndex;
+    if (
+      totalCost < remainingCosts[0] + MAX_EDGE_COST &&
+      (pointIndex === 0 ||
+        isFinal ||
+        (totalCost < totalCosts[pointIndex - 1] &&
+          totalCost <= totalCosts[pointIndex + 1]))
+    ) {
+      const cost = totalCost - precedingCosts[pointIndex];
+      anchors.push({ digit, pointIndex, cost, isFinal, edges: [] });
+    }
+  });
+  return anchors;
+}
+
+/** An edge costs what it adds to the best alignment of the rest of the path. */
+function listEdges(
+  { segmentCosts, remainingCosts }: SwipeCosts,
+  anchors: readonly Anchor[],
+  anchorIndex: number,
+): LatticeEdge[] {
+  const anchor = anchors[anchorIndex];
+  const costs = segmentCosts[anchor.pointIndex];
+  const edges = [{ digit: anchor.digit, cost: REPEAT_COST, target: anchor }];
+  for (let index = anchorIndex + 1; index < anchors.length; index++) {
+    const target = anchors[index];
+    const offset = target.pointIndex - anchor.pointIndex - 1;
+    if (offset >= costs.length) {
+      break;
+    }
+    const cost =
+      costs[offset] + target.cost - remainingCosts[anchor.pointIndex];
+    if (offset >= 0 && cost < MAX_EDGE_COST) {
+      edges.push({
+        digit: target.digit,
+        cost: cost - PROGRESS_BONUS * (offset + 1),
+        target,
+      });
+    }
+  }
+  return sortEdges(edges);
+}
+
+/** A word's first key lies at the stroke's start and its last key at the end. `samples` is not empty. */
+export function createSwipeLattice(
+  samples: readonly SwipeSample[],
+): LatticeState {
+  const costs = computeSwipeCosts(createSwipePath(samples));
+  const anchors = GRID_DIGITS.flatMap(digit => findAnchors(costs, digit)).sort(
+    (first, second) => first.pointIndex - second.pointIndex,
+  );
+  anchors.forEach((anchor, index) => {
+    anchor.edges = listEdges(costs, anchors, index);
+  });
+  const firstEdges = anchors
+    .filter(anchor => anchor.pointIndex === 0)
+    .map(target => ({
+      digit: target.digit,
+      cost: target.cost - costs.remainingCosts[0],
+      target,
+    }));
+  return { isFinal: false, edges: sortEdges(firstEdges) };
+}
