@@ -9,6 +9,10 @@ import {
 } from '../../src/core/companion/watchCompanion';
 import type { FrameTransport } from '../../src/core/link/frameTransport';
 import {
+  createEndpointStore,
+  type EndpointStore,
+} from '../../src/core/online/endpointStore';
+import {
   createFakeWatch,
   type FakeWatch,
   type FakeWatchOptions,
@@ -16,6 +20,7 @@ import {
 
 export interface FakeCompanionWatch extends FakeWatch, WatchData {
   companion: WatchCompanion;
+  endpointStore: EndpointStore;
 }
 
 /** Runs the watch's shipped store and companion on a fake watch, without a user interface. */
@@ -26,7 +31,10 @@ export async function createFakeCompanionWatch({
   frameTransport: FrameTransport;
 }): Promise<FakeCompanionWatch> {
   const watch = createFakeWatch(options);
-  const watchData = await createWatchData(watch.services);
+  const watchData = {
+    ...(await createWatchData(watch.services)),
+    endpointStore: createEndpointStore(watch.services.secretStorage),
+  };
   const companion = await createWatchCompanion(
     watch.services,
     frameTransport,

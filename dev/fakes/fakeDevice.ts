@@ -3,7 +3,10 @@ import {
   createObservable,
   type MutableObservable,
 } from '../../src/core/common/observable';
-import type { DeviceServices } from '../../src/core/device/services';
+import type {
+  DeviceServices,
+  OnlineServices,
+} from '../../src/core/device/services';
 import {
   createDeviceConditions,
   type DeviceConditions,
@@ -12,6 +15,10 @@ import { createDeviceMemory, type DeviceMemory } from './deviceMemory';
 import { createFakeArchiver } from './fakeArchiver';
 import { createFakeFileStorage, type AssetReader } from './fakeFileStorage';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
+import {
+  createFakeOnlineServices,
+  type RecordedRequest,
+} from './fakeOnlineServices';
 
 const ANDROID_API_LEVEL = 34;
 
@@ -25,11 +32,12 @@ export interface FakeDeviceOptions {
 }
 
 export interface FakeDevice {
-  services: DeviceServices;
+  services: DeviceServices & OnlineServices;
   memory: DeviceMemory;
   conditions: DeviceConditions;
   isForeground: MutableObservable<boolean>;
   counters: { screenLockCount: number; appSettingsOpenCount: number };
+  onlineRequests: RecordedRequest[];
 }
 
 /** The services that the watch and the phone have in common. */
@@ -49,8 +57,11 @@ export function createFakeDevice(
     readAsset,
   );
   const counters = { screenLockCount: 0, appSettingsOpenCount: 0 };
+  const { onlineRequests, ...onlineServices } =
+    createFakeOnlineServices(conditions);
 
-  const services: DeviceServices = {
+  const services: FakeDevice['services'] = {
+    ...onlineServices,
     keyValueStorage: createFakeKeyValueStorage(memory.values, conditions),
     fileStorage,
     archiver: createFakeArchiver(fileStorage),
@@ -88,5 +99,12 @@ export function createFakeDevice(
       },
     },
   };
-  return { services, memory, conditions, isForeground, counters };
+  return {
+    services,
+    memory,
+    conditions,
+    isForeground,
+    counters,
+    onlineRequests,
+  };
 }

@@ -9,6 +9,7 @@ import type {
   HapticEffect,
   WatchScreen,
 } from '../../src/core/device/watchHardware';
+import { createFakeAudioRecorder } from './fakeAudioRecorder';
 import {
   createFakeDevice,
   type FakeDevice,
@@ -39,6 +40,7 @@ export interface FakeWatch extends FakeDevice {
   playedHapticEffects: HapticEffect[];
   onActivityRequest: Subscribe<ActivityRequest>;
   rotateCrown(distance: number): void;
+  isRecording(): boolean;
 }
 
 export function createFakeWatch({
@@ -53,6 +55,7 @@ export function createFakeWatch({
   const playedHapticEffects: HapticEffect[] = [];
   const activityRequests = createEmitter<ActivityRequest>();
   const crown = createEmitter<number>();
+  const audioRecorder = createFakeAudioRecorder(device.conditions);
 
   return {
     ...device,
@@ -60,9 +63,11 @@ export function createFakeWatch({
     playedHapticEffects,
     onActivityRequest: activityRequests.subscribe,
     rotateCrown: crown.emit,
+    isRecording: audioRecorder.isRecording,
     services: {
       ...device.services,
       screen,
+      audioRecorder,
       haptics: { playEffect: effect => playedHapticEffects.push(effect) },
       rotaryInput: { onRotate: crown.subscribe },
       keyboardSetup: {

@@ -7,6 +7,7 @@ import { FaultControls } from './FaultControls';
 import { HostApp } from './HostApp';
 import { HOST_FIELDS } from './hostFields';
 import type { Installation } from './installation';
+import { OnlineControls } from './OnlineControls';
 import { PhoneFrame } from './PhoneFrame';
 import type { PreviewEnvironment, PreviewWatch } from './previewDevices';
 import {
@@ -110,6 +111,10 @@ export function Preview({
           />
         </Card>
         <FaultControls {...environment} />
+        <OnlineControls
+          conditions={environment.conditions}
+          endpointStore={watch?.runtime.endpointStore}
+        />
       </div>
     </main>
   );

@@ -13,6 +13,7 @@ import type { FakeTransportPair } from '../fakes/fakeFrameTransport';
 import { createFakePhone } from '../fakes/fakePhone';
 import type { FakeTextEditor } from '../fakes/fakeTextEditor';
 import { createFakeWatch, type FakeWatch } from '../fakes/fakeWatch';
+import { writeSampleEndpoints } from '../fakes/sampleEndpoints';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { loadBrowserMemory } from './browserMemory';
 import type { PreviewOptions } from './previewOptions';
@@ -51,6 +52,7 @@ export async function startPreviewWatch(
     watch.keyboardStatus.setValue({ isEnabled: false, isSelected: false });
   } else if (isNewInstall) {
     await (data === 'sample' ? loadSampleData : loadEnglishData)(runtime);
+    await writeSampleEndpoints(runtime.endpointStore);
   }
   return {
     ...watch,

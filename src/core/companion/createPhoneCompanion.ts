@@ -5,6 +5,7 @@ import type { PhoneServices } from '../device/services';
 import { isLanguageCode, LANGUAGE_CODES } from '../languages/languageCodes';
 import { createPhoneLink } from '../link/linkRoles';
 import { createRequestSender, serveRequests } from '../link/requests';
+import { createEndpointStore } from '../online/endpointStore';
 import { TRANSFER_DIRECTORY } from '../transfer/chunkedFile';
 import { createFileId } from '../transfer/fileId';
 import { getTransferErrorCode } from '../transfer/transferError';
@@ -15,6 +16,7 @@ import {
 import { createTransferQueue } from '../transfer/transferQueue';
 import { createBackupLibrary } from './backupLibrary';
 import { PHONE_REQUESTS, WATCH_REQUESTS } from './companionRequests';
+import { createEndpointSync } from './endpointSync';
 import { pairWithWatch } from './pairWithWatch';
 import type { PhoneCompanion, PhoneCompanionState } from './phoneCompanion';
 import { runPhoneJob, writeEntriesArchive } from './phoneJobs';
@@ -63,7 +65,14 @@ export async function createPhoneCompanion(
     isConnected: link.isConnected,
     runJob: run => runPhoneJob({ ...run, fileStorage, sendRequest }, library),
   });
+  const endpointSync = createEndpointSync({
+    localStore: createEndpointStore(services.secretStorage),
+    keyValueStorage,
+    isConnected: link.isConnected,
+    sendRequest,
+  });
   link.onUnpaired(() => {
+    endpointSync.clearFinishedDeliveries();
     queue.removeJobs(() => true);
     installedLanguages.setValue([]);
   });
@@ -76,6 +85,7 @@ export async function createPhoneCompanion(
       installedLanguages: installedLanguages.getValue(),
       jobs: jobs.getValue(),
       backups: library.backups.getValue(),
+      endpointDeliveries: endpointSync.deliveries.getValue(),
     };
   }
 
@@ -85,6 +95,7 @@ export async function createPhoneCompanion(
     installedLanguages,
     jobs,
     library.backups,
+    endpointSync.deliveries,
   ]) {
     source.subscribe(() => state.setValue(computeState()));
   }
@@ -93,7 +104,13 @@ export async function createPhoneCompanion(
     state,
     requestPermission: link.requestPermission,
     openBluetoothSettings: () => frameTransport.openBluetoothSettings(),
-    pair: code => pairWithWatch(link, code),
+    async pair(code) {
+      const result = await pairWithWatch(link, code);
+      if (result === 'paired') {
+        endpointSync.clearFinishedDeliveries();
+      }
+      return result;
+    },
     cancelPairing: link.cancelConnect,
     unpair: link.unpair,
     installPack: languageCode => queue.addJob({ kind: 'pack', languageCode }),
@@ -119,6 +136,8 @@ export async function createPhoneCompanion(
       );
       return library.deleteBackup(backupId);
     },
+    endpointStore: endpointSync.endpointStore,
+    sendEndpoint: endpointSync.sendEndpoint,
     dispose: link.dispose,
   };
 }

@@ -5,8 +5,11 @@ import type { ValidationResult } from '../common/validationResult';
 import type { LanguageCode } from '../languages/languageCodes';
 import type { PairingResult } from '../link/linkErrors';
 import type { BluetoothStatus, PairingState } from '../link/linkState';
+import type { ServiceName } from '../online/endpoint';
+import type { EndpointStore } from '../online/endpointStore';
 import type { PickedFile } from '../storage/fileExchange';
 import type { TransferErrorCode, TransferJob } from '../transfer/transferJob';
+import type { EndpointDelivery } from './endpointSync';
 
 export interface BackupFile {
   id: string;
@@ -30,6 +33,8 @@ export interface PhoneCompanionState extends BluetoothStatus {
   jobs: readonly TransferJob[];
   /** Newest first. */
   backups: readonly BackupFile[];
+  /** At most one per service. */
+  endpointDeliveries: readonly EndpointDelivery[];
 }
 
 /**
@@ -63,6 +68,10 @@ export interface PhoneCompanion {
     file: PickedFile,
   ): Promise<ValidationResult<BackupFile, TransferErrorCode>>;
   deleteBackup(backupId: string): Promise<void>;
+  /** Also sends each write to the watch, at once or on the next connection. */
+  endpointStore: EndpointStore;
+  /** Sends a stored endpoint again, after a failure or a new pairing. */
+  sendEndpoint(service: ServiceName): void;
   /** Closes the connection and stops every timer. */
   dispose(): void;
 }

@@ -10,6 +10,7 @@ import { createWatchLink } from '../link/linkRoles';
 import type { LinkState } from '../link/linkState';
 import { createPairingCode, type PairingCode } from '../link/pairingCode';
 import { createRequestSender, serveRequests } from '../link/requests';
+import type { EndpointStore } from '../online/endpointStore';
 import type { TransferJob } from '../transfer/transferJob';
 import {
   createTransferServer,
@@ -28,6 +29,7 @@ export interface WatchDataAccess {
     sha256: string;
   }): Promise<void>;
   onLanguagesChange: Subscribe<void>;
+  writeEndpoint: EndpointStore['writeEndpoint'];
 }
 
 /** The watch's end of the link. */
@@ -94,7 +96,13 @@ export async function createWatchCompanion(
     createTransferTarget(services, dataAccess),
   );
   const sendRequest = createRequestSender(link, PHONE_REQUESTS);
-  serveRequests(link, WATCH_REQUESTS, { ...transferServer.handlers });
+  serveRequests(link, WATCH_REQUESTS, {
+    ...transferServer.handlers,
+    async setEndpoint({ service, endpoint }) {
+      await dataAccess.writeEndpoint(service, endpoint);
+      return null;
+    },
+  });
 
   function reportLanguages(): void {
     if (link.isConnected.getValue()) {

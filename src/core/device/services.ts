@@ -1,4 +1,7 @@
 import type { FrameTransport } from '../link/frameTransport';
+import type { AudioRecorder } from '../online/audioRecorder';
+import type { Connectivity } from '../online/connectivity';
+import type { OnlineAdapters } from '../online/onlineAdapters';
 import type { Archiver } from '../storage/archiver';
 import type { FileExchange } from '../storage/fileExchange';
 import type { FileStorage } from '../storage/fileStorage';
@@ -26,16 +29,22 @@ export interface DeviceServices extends StorageServices {
   appLifecycle: AppLifecycle;
 }
 
+export interface OnlineServices {
+  connectivity: Connectivity;
+  onlineAdapters: OnlineAdapters;
+}
+
 /** Shared by the keyboard and the watch app. Only the watch app also gets a `FrameTransport`. */
-export interface WatchServices extends DeviceServices {
+export interface WatchServices extends DeviceServices, OnlineServices {
   screen: WatchScreen;
   haptics: Haptics;
   rotaryInput: RotaryInput;
+  audioRecorder: AudioRecorder;
   keyboardSetup: KeyboardSetup;
   settingsLauncher: SettingsLauncher;
 }
 
-export interface PhoneServices extends DeviceServices {
+export interface PhoneServices extends DeviceServices, OnlineServices {
   frameTransport: FrameTransport;
   fileExchange: FileExchange;
 }

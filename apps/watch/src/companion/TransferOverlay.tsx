@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isJobRunning } from '../../../../src/core/transfer/transferJob';
 import { useObservable } from '../../../../src/hooks/useObservable';
+import { useKeepScreenOn } from '../runtime/useKeepScreenOn';
 import { useCompanion, useLinkState } from './companionContext';
 import { TransferProgress } from './TransferProgress';
 import { TransferResult } from './TransferResult';
-import { useKeepScreenOn } from './useKeepScreenOn';
 
 interface TransferOverlayProps {
   children: ReactNode;

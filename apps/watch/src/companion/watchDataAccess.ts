@@ -2,7 +2,7 @@ import type { UserData } from '../../../../src/core/backup/createBackup';
 import type { WatchDataAccess } from '../../../../src/core/companion/watchCompanion';
 import { preferencesSchema } from '../../../../src/core/settings/preferences';
 import { FileError } from '../../../../src/core/storage/fileStorage';
-import type { WatchData } from '../runtime/watchData';
+import type { WatchRuntime } from '../runtime/watchRuntime';
 import { selectUserDictionary } from '../store/selectors';
 import { backupRestored } from '../store/sharedActions';
 import type { WatchState, WatchStore } from '../store/watchStore';
@@ -23,11 +23,8 @@ async function replaceUserData(
 ): Promise<void> {
   const previousState = store.getState();
   store.dispatch(backupRestored(userData));
-  await store.flushStorage();
-  if (
-    store.getState().storageStatus.hasWriteFailure &&
-    !previousState.storageStatus.hasWriteFailure
-  ) {
+  const isStored = await store.flushStorage();
+  if (!isStored) {
     store.dispatch(backupRestored(selectUserData(previousState)));
     throw new FileError('storageFull', 'restored data could not be written');
   }
@@ -36,11 +33,16 @@ async function replaceUserData(
 export function createWatchDataAccess({
   store,
   packLibrary,
-}: WatchData): WatchDataAccess {
+  endpointStore,
+}: Pick<
+  WatchRuntime,
+  'store' | 'packLibrary' | 'endpointStore'
+>): WatchDataAccess {
   return {
     getUserData: () => selectUserData(store.getState()),
     replaceUserData: userData => replaceUserData(store, userData),
     installPack: packLibrary.installArchive,
+    writeEndpoint: endpointStore.writeEndpoint,
     onLanguagesChange(listener) {
       let previousLanguages = store.getState().languages.installed;
       return store.subscribe(() => {

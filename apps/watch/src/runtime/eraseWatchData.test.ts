@@ -1,3 +1,4 @@
+import { writeSampleEndpoints } from '../../../../dev/fakes/sampleEndpoints';
 import { loadSampleData } from '../../../../dev/preview/sampleData';
 import { quarantineValue } from '../../../../src/core/storage/quarantine';
 import { createTestWatch } from '../../../../test/support/testWatch';
@@ -12,6 +13,15 @@ test('leaves no user text in storage, quarantined copies included', async () => 
   await eraseWatchData(runtime);
 
   expect([...memory.values.values()].join()).not.toMatch(/parkrun|omw|hoof|👍/);
+});
+
+test('removes the API keys', async () => {
+  const { runtime, memory } = await createTestWatch();
+  await writeSampleEndpoints(runtime.endpointStore);
+
+  await eraseWatchData(runtime);
+
+  expect(memory.secrets.size).toBe(0);
 });
 
 test('removes the installed packs', async () => {

@@ -1,3 +1,4 @@
+import { SERVICE_NAMES } from '../../../../src/core/online/endpoint';
 import { listQuarantinedKeys } from '../../../../src/core/storage/quarantine';
 import { PACK_DIRECTORY } from '../packs/packFiles';
 import { learnedDataCleared, userDataErased } from '../store/sharedActions';
@@ -13,12 +14,16 @@ export async function clearLearnedData({
   services.keyValueStorage.compactFile();
 }
 
-/** Erases the store, quarantined data and packs. The caller unpairs the phone. */
+/** Erases API keys, the store, quarantined data and packs. The caller unpairs the phone. */
 export async function eraseWatchData({
   store,
   services,
+  endpointStore,
 }: WatchRuntime): Promise<void> {
   const { keyValueStorage, fileStorage } = services;
+  for (const service of SERVICE_NAMES) {
+    await endpointStore.writeEndpoint(service, null);
+  }
   store.dispatch(userDataErased());
   await store.flushStorage();
   listQuarantinedKeys(keyValueStorage).forEach(key =>

@@ -1,5 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 import type { WatchServices } from '../../../../src/core/device/services';
+import {
+  createEndpointStore,
+  type EndpointStore,
+} from '../../../../src/core/online/endpointStore';
 import { createI18n } from '../../../../src/localization/createI18n';
 import { createCrownRouter, type CrownRouter } from './crownRouter';
 import { createWatchData, type WatchData } from './watchData';
@@ -9,6 +13,7 @@ export interface WatchRuntime extends WatchData {
   services: WatchServices;
   i18n: I18n;
   crownRouter: CrownRouter;
+  endpointStore: EndpointStore;
 }
 
 export async function createWatchRuntime(
@@ -21,5 +26,6 @@ export async function createWatchRuntime(
     subscribe: store.subscribe,
   });
   const crownRouter = createCrownRouter(services.rotaryInput);
-  return { services, store, packLibrary, i18n, crownRouter };
+  const endpointStore = createEndpointStore(services.secretStorage);
+  return { services, store, packLibrary, i18n, crownRouter, endpointStore };
 }

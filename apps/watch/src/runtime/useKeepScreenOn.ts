@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useWatchRuntime } from '../runtime/WatchProvider';
+import { useWatchRuntime } from './WatchProvider';
 
-/** A watch whose screen turns off pauses the app, which ends the link. */
+/** A watch whose screen turns off pauses the app, which ends the link or the editor session. */
 export function useKeepScreenOn(isActive = true): void {
   const { appLifecycle } = useWatchRuntime().services;
   useEffect(

@@ -1,0 +1,137 @@
+import { distance } from 'fastest-levenshtein';
+import { toSearchTerms } from '../emoji/searchTerms';
+import numberWords from './numberWords.json';
+
+/** Counts the words on both sides of one split or join. */
+const MAX_REGROUPED_WORD_COUNT = 6;
+
+/** Bounds what a reply can add in punctuation and whitespace. */
+const MAX_LENGTH_RATIO = 3;
+
+const WORD = /(\p{L}[\p{L}\p{M}]*)/u;
+/** Includes the sign and the separators, so that "1.5", "15" and "-15" differ. */
+const NUMBER = /(?:(?<![\p{L}\p{N}])[-–.,])?\p{N}+(?:[.,:/]\p{N}+)*/u;
+/** An emoji, a currency sign or the like, or punctuation that stands for a word. */
+const SYMBOL = /[%‰&@#§]|[^\p{P}\p{M}\s]/u;
+const TOKEN_PATTERN = new RegExp(
+  `${WORD.source}|${NUMBER.source}|${SYMBOL.source}`,
+  'gu',
+);
+
+const NUMBER_WORD_SETS = Object.values(numberWords).map(
+  words => new Set(toSearchTerms(words).split(' ')),
+);
+
+interface Token {
+  /** A word is in lower case, without diacritics. */
+  text: string;
+  isWord: boolean;
+}
+
+/** How many tokens of each text one edit covers. */
+interface Match {
+  originalCount: number;
+  replyCount: number;
+}
+
+function tokenize(text: string): Token[] {
+  const matches = text.replace(/['’]/g, '').matchAll(TOKEN_PATTERN);
+  return [...matches].map(([token, word]) =>
+    word
+      ? { text: toSearchTerms(word), isWord: true }
+      : { text: token, isWord: false },
+  );
+}
+
+function getMaxEditDistance(wordLength: number): number {
+  if (wordLength <= 2) {
+    return 0;
+  }
+  return wordLength <= 5 ? 1 : 2;
+}
+
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+/** Counts two swapped letters, as in "teh", as one edit. */
+function countEdits(first: string, second: string): number {
+  const editCount = distance(first, second);
+  const isSwap = editCount === 2 && sortLetters(first) === sortLetters(second);
+  return isSwap ? 1 : editCount;
+}
+
+function isRespelling(first: string, second: string): boolean {
+  const wordLength = Math.max(first.length, second.length);
+  return (
+    countEdits(first, second) <= getMaxEditDistance(wordLength) &&
+    // "million" and "billion" are one edit apart.
+    !NUMBER_WORD_SETS.some(words => words.has(first) && words.has(second))
+  );
+}
+
+/** Matches leading tokens that spell the same letters, however they are split. */
+function matchSameLetters(original: Token[], reply: Token[]): Match | null {
+  const match = { originalCount: 0, replyCount: 0 };
+  let originalLetters = '';
+  let replyLetters = '';
+  while (match.originalCount + match.replyCount < MAX_REGROUPED_WORD_COUNT) {
+    const isOriginalShorter = originalLetters.length <= replyLetters.length;
+    const token = isOriginalShorter
+      ? original.at(match.originalCount++)
+      : reply.at(match.replyCount++);
+    if (!token?.isWord) {
+      return null;
+    }
+    if (isOriginalShorter) {
+      originalLetters += token.text;
+    } else {
+      replyLetters += token.text;
+    }
+    if (originalLetters === replyLetters) {
+      return match;
+    }
+  }
+  return null;
+}
+
+function matchSingleToken(original: Token, reply: Token): Match | null {
+  const isMatch =
+    original.text === reply.text ||
+    (original.isWord &&
+      reply.isWord &&
+      isRespelling(original.text, reply.text));
+  return isMatch ? { originalCount: 1, replyCount: 1 } : null;
+}
+
+/**
+ * Returns true if `replyText` has the words of `originalText`, in order, and
+ * the same numbers and symbols. Case, diacritics and punctuation are ignored.
+ * A word may be respelled, or else split or joined: allowing both at once
+ * would accept "cat" as "a cat".
+ */
+export function preservesContent(
+  originalText: string,
+  replyText: string,
+): boolean {
+  if (replyText.length > originalText.length * MAX_LENGTH_RATIO) {
+    return false;
+  }
+  const original = tokenize(originalText);
+  const reply = tokenize(replyText);
+  let originalIndex = 0;
+  let replyIndex = 0;
+  while (originalIndex < original.length && replyIndex < reply.length) {
+    const match =
+      matchSameLetters(
+        original.slice(originalIndex, originalIndex + MAX_REGROUPED_WORD_COUNT),
+        reply.slice(replyIndex, replyIndex + MAX_REGROUPED_WORD_COUNT),
+      ) ?? matchSingleToken(original[originalIndex], reply[replyIndex]);
+    if (!match) {
+      return false;
+    }
+    originalIndex += match.originalCount;
+    replyIndex += match.replyCount;
+  }
+  return originalIndex === original.length && replyIndex === reply.length;
+}
