@@ -27,6 +27,16 @@ async function selectKeyboardInSystemSettings(watch: TestWatch) {
   await act(async () => watch.isForeground.setValue(true));
 }
 
+test('the clock is current on return to the foreground', async () => {
+  const watch = await openHome();
+  await act(async () => watch.isForeground.setValue(false));
+  jest.setSystemTime(new Date(2040, 0, 1, 10, 9));
+
+  await act(async () => watch.isForeground.setValue(true));
+
+  expect(screen.getByText('10:09')).toBeOnTheScreen();
+});
+
 describe('navigation', () => {
   test.each([
     [120, 'Nonet'],

@@ -1,21 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
-import { parsePreviewOptions } from '../../dev/preview/previewOptions';
-import { createI18n } from '../../src/localization/createI18n';
 import { getElementCenter } from './keyboard';
+import { createTranslator } from './translator';
 
 const DRAG_STEP_COUNT = 8;
 const SWIPE_DISTANCE_PX = 160;
-
-async function translateKey(page: Page, key: ParseKeys) {
-  const { language } = parsePreviewOptions(new URL(page.url()).search);
-  const i18n = await createI18n({
-    deviceLanguageTags: [],
-    getSelectedLanguage: () => language,
-    subscribe: () => () => {},
-  });
-  return i18n.t(key);
-}
 
 /** Finds a control of the focused screen by its label, without the detail that may follow it. */
 export function getControl(page: Page, label: string) {
@@ -29,8 +18,9 @@ export function getControl(page: Page, label: string) {
 
 /** Presses the controls with these strings in turn, in the preview's language. */
 export async function pressControls(page: Page, ...keys: ParseKeys[]) {
+  const t = await createTranslator(page);
   for (const key of keys) {
-    await getControl(page, await translateKey(page, key)).click();
+    await getControl(page, t(key)).click();
   }
 }
 

@@ -14,7 +14,7 @@ function formatTime(time: Date, uses24HourClock: boolean): string {
 }
 
 export const Clock = memo(() => {
-  const { uses24HourClock } = useWatchRuntime().services.deviceInfo;
+  const { deviceInfo, appLifecycle } = useWatchRuntime().services;
   const [time, setTime] = useState(() => new Date());
 
   useEffect(() => {
@@ -25,8 +25,16 @@ export const Clock = memo(() => {
     return () => clearTimeout(timer);
   }, [time]);
 
+  // Timers stop in the background.
+  useEffect(
+    () => appLifecycle.isForeground.subscribe(() => setTime(new Date())),
+    [appLifecycle],
+  );
+
   return (
-    <AppText style={styles.clock}>{formatTime(time, uses24HourClock)}</AppText>
+    <AppText style={styles.clock}>
+      {formatTime(time, deviceInfo.uses24HourClock)}
+    </AppText>
   );
 });
 

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../../../../src/components/Icon';
 import { MIN_TOUCH_TARGET_SIZE } from '../../../../src/theme/spacing';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import type { ButtonAction } from './EdgeButton';
-import { HapticPressable } from './HapticPressable';
+import { FilledPressable } from './FilledPressable';
 
 interface IconButtonProps extends ButtonAction {
   icon: IconName;
@@ -19,20 +19,14 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const colors = CONTROL_COLORS[variant];
   return (
-    <HapticPressable
+    <FilledPressable
       aria-label={label}
-      style={({ pressed }) => [
-        styles.button,
-        {
-          backgroundColor: pressed
-            ? colors.pressedBackground
-            : colors.background,
-        },
-      ]}
+      colors={colors}
+      style={styles.button}
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={colors.label} />
-    </HapticPressable>
+    </FilledPressable>
   );
 }
 

@@ -6,7 +6,7 @@ import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import type { ButtonAction } from './EdgeButton';
-import { HapticPressable } from './HapticPressable';
+import { FilledPressable } from './FilledPressable';
 import { ROW_RADIUS } from './rimGeometry';
 
 const MARGIN_DP = spacing.xs / 2;
@@ -24,22 +24,16 @@ export function PillButton({
 }: PillButtonProps): ReactElement {
   const colors = CONTROL_COLORS[variant];
   return (
-    <HapticPressable
+    <FilledPressable
       aria-label={label}
       hitSlop={MARGIN_DP}
-      style={({ pressed }) => [
-        styles.button,
-        {
-          backgroundColor: pressed
-            ? colors.pressedBackground
-            : colors.background,
-        },
-      ]}
+      colors={colors}
+      style={styles.button}
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={18} color={colors.label} />}
       <AppText style={[styles.label, { color: colors.label }]}>{label}</AppText>
-    </HapticPressable>
+    </FilledPressable>
   );
 }
 

@@ -8,7 +8,8 @@ import { darkColors, type AccentName } from '../../../../src/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
-import { HapticPressable, type HapticPressableProps } from './HapticPressable';
+import { FilledPressable } from './FilledPressable';
+import type { HapticPressableProps } from './HapticPressable';
 import { ROW_RADIUS } from './rimGeometry';
 import { useWatchScreen } from './useWatchScreen';
 
@@ -48,17 +49,11 @@ export function Row({
     variant === 'default' ? darkColors.accents[accent] : colors.label;
 
   return (
-    <HapticPressable
+    <FilledPressable
       aria-label={detail ? `${label}, ${detail}` : label}
       {...pressableProps}
-      style={({ pressed }) => [
-        styles.row,
-        {
-          backgroundColor: pressed
-            ? colors.pressedBackground
-            : colors.background,
-        },
-      ]}
+      colors={colors}
+      style={styles.row}
     >
       {leading}
       {icon && hasIconSpace && (
@@ -82,7 +77,7 @@ export function Row({
         )}
       </View>
       {trailing}
-    </HapticPressable>
+    </FilledPressable>
   );
 }
 

@@ -7,7 +7,7 @@ export type ControlVariant =
   | 'warning'
   | 'destructive';
 
-interface ControlColors {
+export interface ControlColors {
   background: string;
   pressedBackground: string;
   label: string;

@@ -7,7 +7,7 @@ import {
 } from '../../../../../src/theme/spacing';
 import { fonts } from '../../../../../src/theme/typography';
 import { CONTROL_COLORS } from '../../components/controlColors';
-import { HapticPressable } from '../../components/HapticPressable';
+import { FilledPressable } from '../../components/FilledPressable';
 
 interface CharacterChipProps {
   character: string;
@@ -22,24 +22,18 @@ export function CharacterChip({
 }: CharacterChipProps): ReactElement {
   const colors = CONTROL_COLORS[isSelected ? 'primary' : 'default'];
   return (
-    <HapticPressable
+    <FilledPressable
       role="checkbox"
       aria-label={character}
       aria-checked={isSelected}
-      style={({ pressed }) => [
-        styles.chip,
-        {
-          backgroundColor: pressed
-            ? colors.pressedBackground
-            : colors.background,
-        },
-      ]}
+      colors={colors}
+      style={styles.chip}
       onPress={onPress}
     >
       <AppText style={[styles.character, { color: colors.label }]}>
         {character}
       </AppText>
-    </HapticPressable>
+    </FilledPressable>
   );
 }
 
