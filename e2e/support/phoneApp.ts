@@ -23,7 +23,7 @@ export async function createPhoneApp(page: Page) {
 
   function pressButton(key: ParseKeys, values: Record<string, string> = {}) {
     return phone
-      .getByRole('button', { name: t(key, values), exact: true })
+      .getByRole('button', { name: t(key, { replace: values }), exact: true })
       .click();
   }
 

@@ -6,8 +6,8 @@ export const scenes = [
     await phone.pressText('phone.packs.title');
     await captureScreen('packs');
     await page.getByLabel('Slow link').check();
-    await phone.pressButton('phone.packs.install', { language: 'Català' });
-    await phone.pressButton('phone.packs.install', { language: 'Čeština' });
+    await phone.pressButton('phone.packs.install', { language: 'Polski' });
+    await phone.pressButton('phone.packs.install', { language: 'Norsk' });
     await page
       .getByTestId('phone')
       .locator('[aria-valuenow]:not([aria-valuenow="0"])')

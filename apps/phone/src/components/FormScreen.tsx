@@ -13,7 +13,10 @@ import { ScrollContent } from './ScrollContent';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
+  headerAction?: ReactNode;
   control: Control<Values>;
+  /** Defaults to Save. */
+  submitLabel?: string;
   onSubmit: () => void;
   dialog?: ReactNode;
   children: ReactNode;
@@ -22,7 +25,9 @@ interface FormScreenProps<Values extends FieldValues> {
 /** Goes back after a successful submit, and asks before discarding changes. */
 export function FormScreen<Values extends FieldValues>({
   title,
+  headerAction,
   control,
+  submitLabel,
   onSubmit,
   dialog,
   children,
@@ -61,7 +66,10 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       title={title}
-      footer={<Button label={t('common.save')} onPress={onSubmit} />}
+      headerAction={headerAction}
+      footer={
+        <Button label={submitLabel ?? t('common.save')} onPress={onSubmit} />
+      }
       dialog={discardDialog ?? dialog}
     >
       <ScrollContent>{children}</ScrollContent>

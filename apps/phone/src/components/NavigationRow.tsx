@@ -4,12 +4,14 @@ import { IconCircle } from '../../../../src/components/IconCircle';
 import type { AccentName } from '../../../../src/theme/colors';
 import { usePalette } from '../hooks/usePalette';
 import { ListRow, ROW_ICON_SIZE } from './ListRow';
+import type { ColorName } from './PhoneText';
 
 interface NavigationRowProps {
   icon: IconName;
   accent: AccentName;
   title: string;
   subtitle?: string;
+  subtitleColor?: ColorName;
   onPress: () => void;
 }
 

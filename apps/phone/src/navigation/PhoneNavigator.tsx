@@ -14,6 +14,8 @@ import { AboutScreen } from '../screens/info/AboutScreen';
 import { HelpArticleScreen } from '../screens/info/HelpArticleScreen';
 import { HelpScreen } from '../screens/info/HelpScreen';
 import { InterfaceLanguageScreen } from '../screens/info/InterfaceLanguageScreen';
+import { EndpointFormScreen } from '../screens/online/EndpointFormScreen';
+import { OnlineServicesScreen } from '../screens/online/OnlineServicesScreen';
 import { LanguagePacksScreen } from '../screens/packs/LanguagePacksScreen';
 import { PairScreen } from '../screens/pairing/PairScreen';
 import { WatchScreen } from '../screens/pairing/WatchScreen';
@@ -47,6 +49,8 @@ export function PhoneNavigator(): ReactElement {
         <Stack.Screen name="WordForm" component={WordFormScreen} />
         <Stack.Screen name="AliasForm" component={AliasFormScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="OnlineServices" component={OnlineServicesScreen} />
+        <Stack.Screen name="EndpointForm" component={EndpointFormScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
         <Stack.Screen

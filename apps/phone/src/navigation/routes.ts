@@ -10,6 +10,7 @@ import type {
   HelpTopicId,
 } from '../../../../src/core/help/helpTopics';
 import type { Help } from '../../../../src/core/help/loadHelp';
+import type { ServiceName } from '../../../../src/core/online/endpoint';
 
 export type EntryKind = 'words' | 'aliases';
 
@@ -29,6 +30,8 @@ export type PhoneRoutes = {
     topicId: HelpTopicId;
     article: Help['articles'][HelpTopicId];
   };
+  OnlineServices: undefined;
+  EndpointForm: { service: ServiceName };
   InterfaceLanguage: undefined;
   About: undefined;
 };

@@ -70,11 +70,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             }
             onPress={() => navigation.navigate('Backup')}
           />
+          <NavigationRow
+            icon="cloud-outline"
+            accent="violet"
+            title={t('online.title')}
+            subtitle={t('online.phone.homeHint')}
+            onPress={() => navigation.navigate('OnlineServices')}
+          />
         </RowGroup>
         <RowGroup>
           <NavigationRow
             icon="earth"
-            accent="violet"
+            accent="gray"
             title={t('phone.language.title')}
             subtitle={
               uiLanguage

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -19,6 +20,7 @@ const LAYOUT = computeKeyboardLayout({
 /** The watch's own keyboard view, typing one word when it appears and on each press. */
 export function KeyboardPreview(): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [frameIndex, setFrameIndex] = useState(0);
   const { snapshot, pressedKeys } = TYPING_FRAMES[frameIndex];
   const interaction = useMemo(
@@ -27,7 +29,7 @@ export function KeyboardPreview(): ReactElement {
   );
 
   useEffect(() => {
-    if (frameIndex === TYPING_FRAMES.length - 1) {
+    if (!isFocused || frameIndex === TYPING_FRAMES.length - 1) {
       return undefined;
     }
     const timer = setTimeout(
@@ -35,7 +37,7 @@ export function KeyboardPreview(): ReactElement {
       FRAME_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [frameIndex]);
+  }, [frameIndex, isFocused]);
 
   return (
     <Pressable
