@@ -13,22 +13,18 @@ const POPULARITY_RANKS = new Map(
   POPULAR_EMOJIS.map((character, index) => [character, index]),
 );
 
-const MATCH_RANKS = { wholeWords: 0, prefixes: 1 };
-
 /** Sorts a match in the keywords after a match in a name of any length. */
-const KEYWORD_NAME_LENGTH = 1000;
+const KEYWORD_NAME_LENGTH = 999;
+
+// A match is one decimal number, so that the sort runs natively, without a
+// comparator. Its lowest digits are the emoji's index.
+const NAME_LENGTH_WEIGHT = 1e4;
+const POPULARITY_WEIGHT = 1e7;
+const PREFIX_MATCH_PENALTY = 1e9;
 
 interface Query {
   wholeWords: string[];
   prefixes: string[];
-}
-
-/** The numbers are sort keys in order of precedence. Lower is better. */
-interface Match {
-  emoji: Emoji;
-  matchRank: number;
-  popularityRank: number;
-  nameLength: number;
 }
 
 /** Runs for every emoji on every key press, so it allocates no closure. */
@@ -41,38 +37,36 @@ function containsAll(text: string, patterns: string[]): boolean {
   return true;
 }
 
-function getMatchRank(text: SearchText, query: Query): number {
-  return containsAll(text.nameAndKeywords, query.wholeWords)
-    ? MATCH_RANKS.wholeWords
-    : MATCH_RANKS.prefixes;
+/** Lower is better. */
+function computeRank(emoji: Emoji, text: SearchText, query: Query): number {
+  const hasWholeWords = containsAll(text.nameAndKeywords, query.wholeWords);
+  const popularityRank =
+    POPULARITY_RANKS.get(emoji.character) ?? POPULAR_EMOJIS.length;
+  const nameLength = containsAll(text.name, query.prefixes)
+    ? text.name.length
+    : KEYWORD_NAME_LENGTH;
+  return (
+    (hasWholeWords ? 0 : PREFIX_MATCH_PENALTY) +
+    popularityRank * POPULARITY_WEIGHT +
+    nameLength * NAME_LENGTH_WEIGHT
+  );
 }
 
-function findMatches(emojis: readonly Emoji[], query: Query): Match[] {
-  const matches: Match[] = [];
-  for (const emoji of emojis) {
-    for (const text of emoji.searchTexts) {
+function findSortedMatches(
+  emojis: readonly Emoji[],
+  query: Query,
+): Uint32Array {
+  const matches: number[] = [];
+  for (let index = 0; index < emojis.length; index++) {
+    const { searchTexts } = emojis[index];
+    for (let textIndex = 0; textIndex < searchTexts.length; textIndex++) {
+      const text = searchTexts[textIndex];
       if (containsAll(text.nameAndKeywords, query.prefixes)) {
-        matches.push({
-          emoji,
-          matchRank: getMatchRank(text, query),
-          popularityRank:
-            POPULARITY_RANKS.get(emoji.character) ?? POPULAR_EMOJIS.length,
-          nameLength: containsAll(text.name, query.prefixes)
-            ? text.name.length
-            : KEYWORD_NAME_LENGTH,
-        });
+        matches.push(computeRank(emojis[index], text, query) + index);
       }
     }
   }
-  return matches;
-}
-
-function compareMatches(first: Match, second: Match): number {
-  return (
-    first.matchRank - second.matchRank ||
-    first.popularityRank - second.popularityRank ||
-    first.nameLength - second.nameLength
-  );
+  return new Uint32Array(matches).sort();
 }
 
 /** Returns the best emojis in which every word of `queryText` starts a word of the name or keywords. */
@@ -85,13 +79,17 @@ export function searchEmojis(
     return [];
   }
   const words = terms.split(' ');
-  const matches = findMatches(emojis, {
+  const matches = findSortedMatches(emojis, {
     wholeWords: words.map(word => ` ${word} `),
     prefixes: words.map(word => ` ${word}`),
   });
   // An emoji that matches in both languages keeps its better position.
-  const uniqueEmojis = new Set(
-    matches.sort(compareMatches).map(({ emoji }) => emoji),
-  );
-  return [...uniqueEmojis].slice(0, MAX_RESULT_COUNT);
+  const results = new Set<Emoji>();
+  for (const match of matches) {
+    results.add(emojis[match % NAME_LENGTH_WEIGHT]);
+    if (results.size === MAX_RESULT_COUNT) {
+      break;
+    }
+  }
+  return [...results];
 }
