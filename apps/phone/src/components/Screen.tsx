@@ -40,8 +40,17 @@ export function Screen({
   };
   return (
     // An edge-to-edge window is not resized for the keyboard, so Android needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View aria-hidden={Boolean(dialog)} style={[styles.fill, safeAreaStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
+      <View
+        aria-hidden={Boolean(dialog)}
+        // Otherwise Android reattaches every child when `aria-hidden` changes.
+        collapsable={false}
+        style={[styles.fill, safeAreaStyle]}
+      >
         <View style={styles.header}>
           {headerIcon ?? (
             <IconButton
