@@ -35,12 +35,12 @@ export const nativeFileSystem = registerNativeModule('ReactNativeFs', {
     fs.readFileSync(path).toString('base64', offset, offset + length),
   stat: async path => ({ size: fs.statSync(path).size }),
   unlink: async path => fs.rmSync(path, { recursive: true }),
-  writeFile: async (path, data) => fs.writeFileSync(path, data, 'base64'),
 });
 
-registerNativeModule('NonetFileReader', {
+registerNativeModule('NonetFileAccess', {
   readFileBytes: path => new Uint8Array(fs.readFileSync(path)).buffer,
   readFileText: async path => fs.readFileSync(path, 'utf8'),
+  writeFileText: async (path, text) => fs.writeFileSync(path, text),
   readAssetText: async path => fs.readFileSync(`assets/${path}`, 'utf8'),
 });
 

@@ -6,11 +6,10 @@ import {
   moveFile,
   read,
   stat,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { base64 } from '@scure/base';
 import type { FileStorage } from '../../core/storage/fileStorage';
-import NativeFileReader from '../specs/NativeFileReader';
+import NativeFileAccess from '../specs/NativeFileAccess';
 import { runFileOperation, toFileError } from './fileErrors';
 import {
   prepareOutputPath,
@@ -22,7 +21,7 @@ export const fileStorage: FileStorage = {
   readBytesSync: path => {
     try {
       return new Uint8Array(
-        NativeFileReader.readFileBytes(toAbsolutePath(path)),
+        NativeFileAccess.readFileBytes(toAbsolutePath(path)),
       );
     } catch (error) {
       throw toFileError(error, path);
@@ -38,11 +37,11 @@ export const fileStorage: FileStorage = {
     ),
   readText: path =>
     runFileOperation(path, () =>
-      NativeFileReader.readFileText(toAbsolutePath(path)),
+      NativeFileAccess.readFileText(toAbsolutePath(path)),
     ),
   writeText: (path, text) =>
     runFileOperation(path, async () =>
-      writeFile(await prepareOutputPath(path), text, 'utf8'),
+      NativeFileAccess.writeFileText(await prepareOutputPath(path), text),
     ),
   getFileSize: path =>
     runFileOperation(path, async () => {
@@ -69,6 +68,6 @@ export const fileStorage: FileStorage = {
     ),
   readAssetText: assetPath =>
     runFileOperation(assetPath, () =>
-      NativeFileReader.readAssetText(assetPath),
+      NativeFileAccess.readAssetText(assetPath),
     ),
 };

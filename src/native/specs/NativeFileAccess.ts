@@ -1,14 +1,15 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 /**
- * Reads whole files without the base64 and UTF-8 decoding that react-native-fs
- * does in JavaScript. The error message for a missing file contains "ENOENT".
+ * Reads and writes whole files without the base64 and UTF-8 conversions that
+ * react-native-fs does in JavaScript. An error message contains the errno name.
  */
 export interface Spec extends TurboModule {
   /** Synchronous, because codegen allows no `ArrayBuffer` in a promise. */
   readFileBytes(absolutePath: string): ArrayBuffer;
   readFileText(absolutePath: string): Promise<string>;
+  writeFileText(absolutePath: string, text: string): Promise<void>;
   readAssetText(assetPath: string): Promise<string>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('NonetFileReader');
+export default TurboModuleRegistry.getEnforcing<Spec>('NonetFileAccess');
