@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
+import type { WatchRuntime } from '../../apps/watch/src/runtime/watchRuntime';
 import { SERVICE_NAMES } from '../../src/core/online/endpoint';
-import type { EndpointStore } from '../../src/core/online/endpointStore';
-import type { DeviceConditions } from '../fakes/deviceConditions';
 import { writeSampleEndpoints } from '../fakes/sampleEndpoints';
 import { SERVICE_FAULTS } from '../fakes/serviceFaults';
 import { Button, Card, Checkbox, Select } from './controls';
+import type { PreviewEnvironment } from './previewDevices';
 
 const PERMISSION_STATUSES = ['granted', 'denied', 'blocked'] as const;
 
-interface OnlineControlsProps {
-  conditions: DeviceConditions;
-  /** The watch's store. Undefined during a reinstall. */
-  endpointStore?: EndpointStore;
+interface OnlineControlsProps extends PreviewEnvironment {
+  runtime: WatchRuntime;
 }
 
 export function OnlineControls({
   conditions,
-  endpointStore,
+  editor,
+  runtime: { endpointStore, packLibrary },
 }: OnlineControlsProps): ReactElement {
   return (
     <Card title="Simulated services">
@@ -48,22 +47,30 @@ export function OnlineControls({
           conditions.isMicrophoneBusy = isBusy;
         }}
       />
-      {endpointStore && (
-        <div className="button-row">
-          <Button
-            label="Remove keys"
-            onClick={() =>
-              SERVICE_NAMES.forEach(service =>
-                endpointStore.writeEndpoint(service, null),
-              )
-            }
-          />
-          <Button
-            label="Add test keys"
-            onClick={() => writeSampleEndpoints(endpointStore)}
-          />
-        </div>
-      )}
+      <div className="button-row">
+        <Button
+          label="Remove keys"
+          onClick={() =>
+            SERVICE_NAMES.forEach(service =>
+              endpointStore.writeEndpoint(service, null),
+            )
+          }
+        />
+        <Button
+          label="Add test keys"
+          onClick={() => writeSampleEndpoints(endpointStore)}
+        />
+      </div>
+      <div className="button-row">
+        <Button
+          label="Install Frisian"
+          onClick={() => packLibrary.installBundledPack('fy')}
+        />
+        <Button
+          label="Edit host text"
+          onClick={() => editor.setText(`${editor.text.getValue()} (edited)`)}
+        />
+      </div>
     </Card>
   );
 }

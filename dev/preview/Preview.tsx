@@ -111,10 +111,7 @@ export function Preview({
           />
         </Card>
         <FaultControls {...environment} />
-        <OnlineControls
-          conditions={environment.conditions}
-          endpointStore={watch?.runtime.endpointStore}
-        />
+        {watch && <OnlineControls {...environment} runtime={watch.runtime} />}
       </div>
     </main>
   );

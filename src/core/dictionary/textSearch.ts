@@ -30,7 +30,7 @@ function foldText(text: string): string {
   return text.replace(/[^a-z]/g, foldCharacter) || text.trim();
 }
 
-function createTextSearch<Entry>(
+export function createTextSearch<Entry>(
   getText: (entry: Entry) => string,
 ): TextSearch<Entry> {
   const getIndex = memoizeByIdentity((entries: readonly Entry[]) =>

@@ -8,15 +8,12 @@ const MAX_REGROUPED_WORD_COUNT = 6;
 /** Bounds what a reply can add in punctuation and whitespace. */
 const MAX_LENGTH_RATIO = 3;
 
-const WORD = /(\p{L}[\p{L}\p{M}]*)/u;
+const WORD = String.raw`(\p{L}[\p{L}\p{M}]*)`;
 /** Includes the sign and the separators, so that "1.5", "15" and "-15" differ. */
-const NUMBER = /(?:(?<![\p{L}\p{N}])[-–.,])?\p{N}+(?:[.,:/]\p{N}+)*/u;
+const NUMBER = String.raw`(?:(?<![\p{L}\p{N}])[-–.,])?\p{N}+(?:[.,:/]\p{N}+)*`;
 /** An emoji, a currency sign or the like, or punctuation that stands for a word. */
-const SYMBOL = /[%‰&@#§]|[^\p{P}\p{M}\s]/u;
-const TOKEN_PATTERN = new RegExp(
-  `${WORD.source}|${NUMBER.source}|${SYMBOL.source}`,
-  'gu',
-);
+const SYMBOL = String.raw`[%‰&@#§]|[^\p{P}\p{M}\s]`;
+const TOKEN_PATTERN = new RegExp(`${WORD}|${NUMBER}|${SYMBOL}`, 'gu');
 
 const NUMBER_WORD_SETS = Object.values(numberWords).map(
   words => new Set(toSearchTerms(words).split(' ')),

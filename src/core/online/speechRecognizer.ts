@@ -74,7 +74,7 @@ export function createSpeechRecognizer(
   function startRecording(options: SpeechOptions): void {
     options.onEvent({ type: 'starting' });
     recordSpeech(recorder, options).then(
-      audio => audio !== null && transcribeAudio(audio, options),
+      audio => (audio === null ? undefined : transcribeAudio(audio, options)),
       () => reportRecordingFailure('microphoneUnavailable', options),
     );
   }

@@ -10,7 +10,7 @@ import { useCrownSteps } from '../components/useCrownSteps';
 import { useHaptics } from '../runtime/useHaptics';
 import { useWatchRuntime } from '../runtime/WatchProvider';
 import { BackKey } from './BackKey';
-import { isPanelName, type PanelRoute } from './panels/PanelHost';
+import type { PanelRoute } from './panels/PanelHost';
 import { useKeyboardInteraction } from './useKeyboardInteraction';
 
 const DESTINATION_KEYS: Record<KeyboardDestination, KeyId> = {
@@ -47,7 +47,7 @@ export function Keypad({
     function openDestination(destination: KeyboardDestination): void {
       if (destination === 'settings') {
         settingsLauncher.openSettingsApp();
-      } else if (isPanelName(destination)) {
+      } else {
         onOpenPanel({ name: destination });
       }
     }

@@ -28,6 +28,8 @@ import { AddLanguageScreen } from '../screens/languages/AddLanguageScreen';
 import { InstallScreen } from '../screens/languages/InstallScreen';
 import { LanguageScreen } from '../screens/languages/LanguageScreen';
 import { LanguagesScreen } from '../screens/languages/LanguagesScreen';
+import { EndpointFormScreen } from '../screens/online/EndpointFormScreen';
+import { OnlineServicesScreen } from '../screens/online/OnlineServicesScreen';
 import { InterfaceLanguageScreen } from '../screens/preferences/InterfaceLanguageScreen';
 import { MultitapTimeoutScreen } from '../screens/preferences/MultitapTimeoutScreen';
 import { PreferencesScreen } from '../screens/preferences/PreferencesScreen';
@@ -106,6 +108,11 @@ export function SettingsNavigator(): ReactElement {
               name="MultitapTimeout"
               component={MultitapTimeoutScreen}
             />
+            <Stack.Screen
+              name="OnlineServices"
+              component={OnlineServicesScreen}
+            />
+            <Stack.Screen name="EndpointForm" component={EndpointFormScreen} />
             <Stack.Screen name="Pairing" component={PairingScreen} />
             <Stack.Screen
               name="InterfaceLanguage"

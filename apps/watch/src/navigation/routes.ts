@@ -7,6 +7,7 @@ import type { Alias } from '../../../../src/core/dictionary/aliases';
 import type { DiacriticMap } from '../../../../src/core/dictionary/diacritics';
 import type { UserWord } from '../../../../src/core/dictionary/userWords';
 import type { LanguageCode } from '../../../../src/core/languages/languageCodes';
+import type { ServiceName } from '../../../../src/core/online/endpoint';
 
 export type RouteParams = {
   FirstRun: undefined;
@@ -28,6 +29,8 @@ export type RouteParams = {
   Preferences: undefined;
   MultitapTimeout: undefined;
   Pairing: undefined;
+  OnlineServices: undefined;
+  EndpointForm: { service: ServiceName };
   InterfaceLanguage: undefined;
   Privacy: undefined;
   Help: undefined;

@@ -1,4 +1,8 @@
 import type { i18n as I18n } from 'i18next';
+import {
+  createObservable,
+  type MutableObservable,
+} from '../../../../src/core/common/observable';
 import type { WatchServices } from '../../../../src/core/device/services';
 import {
   createEndpointStore,
@@ -14,6 +18,8 @@ export interface WatchRuntime extends WatchData {
   i18n: I18n;
   crownRouter: CrownRouter;
   endpointStore: EndpointStore;
+  /** The result of the last permission prompt, which ends the session that opened it. */
+  isMicrophoneBlocked: MutableObservable<boolean>;
 }
 
 export async function createWatchRuntime(
@@ -25,7 +31,13 @@ export async function createWatchRuntime(
     getSelectedLanguage: () => store.getState().preferences.uiLanguage,
     subscribe: store.subscribe,
   });
-  const crownRouter = createCrownRouter(services.rotaryInput);
-  const endpointStore = createEndpointStore(services.secretStorage);
-  return { services, store, packLibrary, i18n, crownRouter, endpointStore };
+  return {
+    services,
+    store,
+    packLibrary,
+    i18n,
+    crownRouter: createCrownRouter(services.rotaryInput),
+    endpointStore: createEndpointStore(services.secretStorage),
+    isMicrophoneBlocked: createObservable(false),
+  };
 }

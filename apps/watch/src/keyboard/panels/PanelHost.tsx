@@ -9,6 +9,12 @@ const PANELS = {
   emoji: lazy(async () => ({
     default: (await import('../../emoji/EmojiPanel')).EmojiPanel,
   })),
+  voice: lazy(async () => ({
+    default: (await import('../../voice/VoicePanel')).VoicePanel,
+  })),
+  translate: lazy(async () => ({
+    default: (await import('../../translate/TranslatePanel')).TranslatePanel,
+  })),
   addWord: lazy(async () => ({
     default: (await import('./AddWordPanel')).AddWordPanel,
   })),
@@ -23,10 +29,6 @@ type PanelName = keyof typeof PANELS;
 export type PanelRoute =
   | { name: PanelName }
   | { name: 'hideWord'; word: string };
-
-export function isPanelName(name: string): name is PanelName {
-  return name in PANELS;
-}
 
 function renderPanel(route: PanelRoute, panelProps: PanelProps): ReactElement {
   if (route.name === 'hideWord') {

@@ -7,10 +7,14 @@ import {
   type KeyboardDialogProps,
 } from '../../navigation/useDialogs';
 
+const SECRET_MASK = '••••••••';
+
 interface TextFieldRowProps
   extends Pick<RowProps, 'label' | 'variant'>,
     Pick<KeyboardDialogProps, 'kind'> {
   value: string;
+  /** Shows `value` only while it is being edited. */
+  isSecret?: boolean;
   errorMessage?: string;
   /** Called on every edit, so that leaving the keyboard loses nothing. */
   onChangeText: (text: string) => void;
@@ -23,6 +27,7 @@ export function TextFieldRow({
   variant,
   kind,
   value,
+  isSecret,
   errorMessage,
   onChangeText,
   onSubmit = onChangeText,
@@ -30,13 +35,14 @@ export function TextFieldRow({
   const { t } = useTranslation();
   const { showKeyboard } = useDialogs();
   const isEmpty = value.trim() === '';
+  const visibleValue = isSecret ? SECRET_MASK : value;
 
   return (
     <>
       <Row
-        aria-label={isEmpty ? label : `${label}, ${value}`}
+        aria-label={isEmpty ? label : `${label}, ${visibleValue}`}
         icon="pencil-outline"
-        label={isEmpty ? label : value}
+        label={isEmpty ? label : visibleValue}
         detail={isEmpty ? t('settings.form.tapToType') : label}
         maxLineCount={3}
         variant={errorMessage ? 'destructive' : variant}

@@ -73,6 +73,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         onPress={() => navigation.navigate('Pairing')}
       />
       <Row
+        icon="cloud-outline"
+        label={t('online.title')}
+        onPress={() => navigation.navigate('OnlineServices')}
+      />
+      <Row
         icon="earth"
         accent="amber"
         label={t('settings.interfaceLanguage.title')}
