@@ -20,6 +20,7 @@ export const nativeEditor = registerNativeModule('NonetEditor', {
   // Kotlin reads the session later, on the main thread.
   readSession: () => Promise.resolve().then(() => activeSession),
   runCommands: jest.fn(),
+  switchToNextInputMethod: jest.fn(),
 });
 
 export function createEditorInfo(overrides = {}) {

@@ -1,3 +1,4 @@
+import { nativeDevice } from '../../../test/nativeModules/deviceModules';
 import { flushPromises } from '../../../test/nativeModules/registerNativeModule';
 import {
   createEditorInfo,
@@ -195,5 +196,29 @@ describe('performAction', () => {
     editor.performAction(1);
 
     expect(nativeEditor.runCommands).toHaveBeenCalledWith(1, expectedCommands);
+  });
+});
+
+describe('switchToNextInputMethod', () => {
+  beforeEach(() => nativeDevice.openSystemSettings.mockClear());
+
+  test('opens the keyboard settings if Android offers no other keyboard', async () => {
+    nativeEditor.switchToNextInputMethod.mockResolvedValue(false);
+
+    createSystemTextEditor().switchToNextInputMethod();
+    await flushPromises();
+
+    expect(nativeDevice.openSystemSettings).toHaveBeenCalledWith(
+      'android.settings.INPUT_METHOD_SETTINGS',
+    );
+  });
+
+  test('opens no settings after a switch', async () => {
+    nativeEditor.switchToNextInputMethod.mockResolvedValue(true);
+
+    createSystemTextEditor().switchToNextInputMethod();
+    await flushPromises();
+
+    expect(nativeDevice.openSystemSettings).not.toHaveBeenCalled();
   });
 });

@@ -8,6 +8,7 @@ import NativeEditor, {
   type NativeSelection,
   type NativeSession,
 } from '../specs/NativeEditor';
+import { keyboardSetup } from '../watch/keyboardSetup';
 import { decodeContent, decodeRange } from './editorContent';
 import { decodeFieldInfo } from './editorInfo';
 import { encodeAction, encodeEdits } from './editorCommands';
@@ -72,6 +73,14 @@ function subscribeToSessions(
   };
 }
 
+/** Android switches only between enabled keyboards that declare support for switching. */
+async function switchToNextInputMethod(): Promise<void> {
+  const hasSwitched = await NativeEditor.switchToNextInputMethod();
+  if (!hasSwitched) {
+    await keyboardSetup.openKeyboardSettings();
+  }
+}
+
 /** The text field of whichever app the input method is attached to. */
 export function createSystemTextEditor(): TextEditor {
   let latestSession: Pick<NativeSession, 'id' | 'editorInfo'> | null = null;
@@ -107,6 +116,6 @@ export function createSystemTextEditor(): TextEditor {
         );
       }
     },
-    switchToNextInputMethod: () => NativeEditor.switchToNextInputMethod(),
+    switchToNextInputMethod,
   };
 }

@@ -40,7 +40,8 @@ export interface Spec extends TurboModule {
   readSession(maxTextLength: number): Promise<NativeSession | null>;
   /** Each command is an `EditorCommand`. Codegen has no union types for parameters. */
   runCommands(sessionId: number, commands: ReadonlyArray<Object>): void;
-  switchToNextInputMethod(): void;
+  /** Resolves with false if the input method did not change. */
+  switchToNextInputMethod(): Promise<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NonetEditor');
