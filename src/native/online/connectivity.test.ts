@@ -3,7 +3,7 @@ import { createConnectivity } from './connectivity';
 
 test.each([
   [{ type: 'bluetooth', isConnected: true }, true],
-  [{ type: 'unknown', isConnected: null }, true],
+  [{ type: 'unknown', isConnected: false }, true],
   [{ type: 'none', isConnected: false }, false],
 ])('in the network state %j, isOnline is %s', async (state, expected) => {
   nativeNetInfo.getCurrentState.mockResolvedValue(state);
