@@ -2,7 +2,11 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Polyline, RadialGradient, Stop } from 'react-native-svg';
 import type { Observable } from '../../core/common/observable';
-import type { KeyboardLayout, Point } from '../../core/touch/keyboardLayout';
+import type {
+  KeyboardLayout,
+  Point,
+  Rect,
+} from '../../core/touch/keyboardLayout';
 import { useObservable } from '../../hooks/useObservable';
 import { darkColors } from '../../theme/colors';
 import { getKeyboardScale } from './keyGeometry';
@@ -12,6 +16,20 @@ const STROKE_WIDTH = 6.5;
 interface SwipeTrailProps {
   layout: KeyboardLayout;
   trail: Observable<readonly Point[]>;
+}
+
+/** Android rasterises an Svg on every change, so it covers no more than the trail. */
+function computeBounds(points: readonly Point[], margin: number): Rect {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const left = Math.floor(Math.min(...xValues) - margin);
+  const top = Math.floor(Math.min(...yValues) - margin);
+  return {
+    left,
+    top,
+    width: Math.ceil(Math.max(...xValues) + margin) - left,
+    height: Math.ceil(Math.max(...yValues) + margin) - top,
+  };
 }
 
 /** A line that fades with its distance from the finger. */
@@ -25,9 +43,15 @@ export function SwipeTrail({
     return null;
   }
   const lastPoint = points[points.length - 1];
+  const strokeWidth = STROKE_WIDTH * getKeyboardScale(layout);
+  const { left, top, width, height } = computeBounds(points, strokeWidth);
   return (
-    <View testID="swipe-trail" style={[StyleSheet.absoluteFill, styles.trail]}>
-      <Svg width={layout.screen.width} height={layout.screen.height}>
+    <View testID="swipe-trail" style={[styles.trail, { left, top }]}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${left} ${top} ${width} ${height}`}
+      >
         <Defs>
           <RadialGradient
             id={gradientId}
@@ -52,7 +76,7 @@ export function SwipeTrail({
           points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill="none"
           stroke={`url(#${gradientId})`}
-          strokeWidth={STROKE_WIDTH * getKeyboardScale(layout)}
+          strokeWidth={strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
@@ -62,5 +86,5 @@ export function SwipeTrail({
 }
 
 const styles = StyleSheet.create({
-  trail: { pointerEvents: 'none' },
+  trail: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -88,6 +88,7 @@ export function EmojiPicker({
     <>
       <View
         style={styles.layer}
+        collapsable={false}
         aria-hidden={view !== 'grid' || isSkinToneOpen}
       >
         <EmojiGrid
@@ -122,7 +123,11 @@ export function EmojiPicker({
         </EmojiGrid>
       </View>
       {view !== 'grid' && (
-        <View style={styles.layer} aria-hidden={isSkinToneOpen}>
+        <View
+          style={styles.layer}
+          collapsable={false}
+          aria-hidden={isSkinToneOpen}
+        >
           {view === 'search' ? (
             <EmojiSearch
               emojis={emojis}
