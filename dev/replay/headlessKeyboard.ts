@@ -34,6 +34,8 @@ export interface HeadlessKeyboardOptions
   packs: readonly LanguagePack[];
   preferences?: Partial<Preferences>;
   literalEntry?: boolean;
+  /** The key-value storage that the store reads and writes. Empty by default. */
+  storedValues?: Map<string, string>;
 }
 
 /** The shipped controller and store of a fresh install, on a round 192 dp screen and a virtual clock. */
@@ -82,12 +84,13 @@ export async function createHeadlessKeyboard({
   packs,
   preferences = {},
   literalEntry,
+  storedValues = new Map(),
   ...editorOptions
 }: HeadlessKeyboardOptions): Promise<HeadlessKeyboard> {
   const clock = createVirtualClock();
   const editor = createFakeTextEditor({ ...editorOptions, clock });
   const store = await createWatchStore(
-    createFakeKeyValueStorage(new Map(), createDeviceConditions()),
+    createFakeKeyValueStorage(storedValues, createDeviceConditions()),
   );
   store.dispatch(preferencesChanged(preferences));
   const controller = createWatchKeyboardController({

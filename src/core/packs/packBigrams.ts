@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { findPartitionPoint } from './binarySearch';
 import type { LanguagePack } from './languagePack';
 import { STEPS_PER_DECADE } from './packFormat';
@@ -14,23 +15,40 @@ function toProbability(cost: number): number {
   return 10 ** (-cost / STEPS_PER_DECADE);
 }
 
-/** Returns -1 for a word in no bigram. The vocabulary is ordered by descending frequency. */
-function findVocabularyId(
+/** The part of the bigram vocabulary whose words have one frequency. */
+interface VocabularyRange {
+  firstId: number;
+  wordIndexes: Uint32Array;
+}
+
+/** The vocabulary is ordered by descending frequency. */
+function findVocabularyRange(
   { sections }: LanguagePack,
-  wordIndex: number,
-): number {
+  frequency: number,
+): VocabularyRange {
   const { bigramVocabulary, wordFrequencies } = sections;
-
-  function countWordsAbove(frequency: number): number {
-    return findPartitionPoint(
+  const [firstId, endId] = [frequency + 1, frequency].map(minFrequency =>
+    findPartitionPoint(
       bigramVocabulary.length,
-      id => wordFrequencies[bigramVocabulary[id]] > frequency,
-    );
-  }
+      id => wordFrequencies[bigramVocabulary[id]] >= minFrequency,
+    ),
+  );
+  return { firstId, wordIndexes: bigramVocabulary.subarray(firstId, endId) };
+}
 
-  return bigramVocabulary
-    .subarray(0, countWordsAbove(wordFrequencies[wordIndex] - 1))
-    .indexOf(wordIndex, countWordsAbove(wordFrequencies[wordIndex]));
+const getRangesByFrequency = memoizeByIdentity<LanguagePack, VocabularyRange[]>(
+  () => [],
+);
+
+/** Returns -1 for a word in no bigram. */
+function findVocabularyId(pack: LanguagePack, wordIndex: number): number {
+  const frequency = pack.sections.wordFrequencies[wordIndex];
+  const range = (getRangesByFrequency(pack)[frequency] ??= findVocabularyRange(
+    pack,
+    frequency,
+  ));
+  const offset = range.wordIndexes.indexOf(wordIndex);
+  return offset === -1 ? -1 : range.firstId + offset;
 }
 
 function readSuccessors({ sections }: LanguagePack, id: number): Successors {

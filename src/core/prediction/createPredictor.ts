@@ -3,24 +3,24 @@ import { getCustomDigits } from '../dictionary/diacritics';
 import { computeDigitKey } from '../languages/digitKey';
 import { findMatches } from './findMatches';
 import { chooseHighlight } from './highlight';
-import { createLanguageModel } from './model/languageModel';
+import { createModelCache, type LanguageModel } from './model/languageModel';
 import { sumEstimates } from './model/lexicon';
 import type { PredictionSources } from './predictionSources';
-import type { Candidate, Predictor, WordContext } from './predictor';
+import type { Candidate, Predictor } from './predictor';
 import { createMatchFilter } from './ranking';
-import { findStoredMatches } from './storedMatches';
+import { findExactMatches } from './storedMatches';
 
-const NEXT_WORD_COUNT = 8;
+const NEXT_WORD_COUNT = 6;
 
-function predictNextWords(
-  sources: PredictionSources,
-  context: WordContext,
-): Candidate[] {
+function predictNextWords({
+  sources,
+  context,
+  listNextWords,
+}: LanguageModel): Candidate[] {
   if (context.previousWord === null) {
     return [];
   }
-  const model = createLanguageModel(sources, context);
-  return sumEstimates(model.listNextWords(NEXT_WORD_COUNT))
+  return sumEstimates(listNextWords(NEXT_WORD_COUNT))
     .map(estimate => estimate.match)
     .filter(createMatchFilter(sources))
     .slice(0, NEXT_WORD_COUNT);
@@ -31,7 +31,7 @@ function findKnownWord(
   text: string,
 ): Candidate | null {
   const customDigits = getCustomDigits(sources.dictionary.diacritics);
-  const matches = findStoredMatches(
+  const matches = findExactMatches(
     sources,
     computeDigitKey(text, customDigits),
   );
@@ -44,15 +44,12 @@ function findKnownWord(
 
 /** Does no work until a query, so a new predictor can follow every dictionary change. */
 export function createPredictor(sources: PredictionSources): Predictor {
+  const getModel = createModelCache(sources);
   return {
     findCandidates: digits => findMatches(sources, digits),
     chooseHighlightedIndex: (candidates, context) =>
-      chooseHighlight(
-        createLanguageModel(sources, context).lexicon,
-        candidates,
-        context,
-      ),
-    predictNextWords: context => predictNextWords(sources, context),
+      chooseHighlight(getModel(context), candidates),
+    predictNextWords: context => predictNextWords(getModel(context)),
     findKnownWord: text => findKnownWord(sources, text),
   };
 }

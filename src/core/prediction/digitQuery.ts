@@ -36,7 +36,7 @@ export function hasTypedMarks(
   return matchedLength === digits.length;
 }
 
-/** An elision such as "c'" is no word by itself, so without key 1 it must not outrank "a". */
+/** An elision such as "c'" is no word by itself, so without key 1 it must not compete with "a". */
 export function isUntypedElision(
   { text, source, digitKey }: WordKey,
   { digits }: DigitQuery,

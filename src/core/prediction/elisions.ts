@@ -1,11 +1,15 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
-import { computeDigitKey, toLetterKey } from '../languages/digitKey';
+import {
+  computeDigitKey,
+  PUNCTUATION_DIGIT,
+  toLetterKey,
+} from '../languages/digitKey';
 import { getLanguage } from '../languages/languages';
 import type { LanguagePack } from '../packs/languagePack';
 import { createDerivedMatch } from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
 import type { Match } from './ranking';
-import { findStoredMatches } from './storedMatches';
+import { findExactMatches, findStoredMatches } from './storedMatches';
 
 /** Packs list the frequent combinations, so any other is much rarer than its word. */
 const ELISION_ZIPF_PENALTY = 2;
@@ -18,64 +22,89 @@ const MIN_WORD_ZIPF = 2.5;
 
 const VOWEL_SOUND_PATTERN = /^[aeiouyhàâäæèéêëìíîïòóôöœùúûü]/i;
 
-interface Elision {
-  text: string;
+/** The elisions of one language that share their keys, such as l' and j'. */
+interface ElisionGroup {
+  texts: string[];
   digitKey: string;
   letterKey: string;
-  zipfPenalty: number;
-  /** Only the pack of the elision's language. */
+  /** Only the pack of that language. */
   packs: readonly [LanguagePack];
 }
 
-const listElisions = memoizeByIdentity(
-  (enabledPacks: readonly LanguagePack[]): Elision[] =>
-    enabledPacks.flatMap(pack => {
-      const packs = [pack] as const;
-      return getLanguage(pack.languageCode).elisions.map((text, index) => {
-        const digitKey = computeDigitKey(text);
-        const letterKey = toLetterKey(digitKey);
-        const zipfPenalty =
-          ELISION_ZIPF_PENALTY + index * ELISION_ORDER_ZIPF_STEP;
-        return { text, digitKey, letterKey, zipfPenalty, packs };
-      });
-    }),
+function groupElisions(pack: LanguagePack): ElisionGroup[] {
+  const packs = [pack] as const;
+  const { elisions } = getLanguage(pack.languageCode);
+  const digitKeys = new Set(elisions.map(text => computeDigitKey(text)));
+  return [...digitKeys].map(digitKey => ({
+    texts: elisions.filter(text => computeDigitKey(text) === digitKey),
+    digitKey,
+    letterKey: toLetterKey(digitKey),
+    packs,
+  }));
+}
+
+const listElisionGroups = memoizeByIdentity((packs: readonly LanguagePack[]) =>
+  packs.flatMap(groupElisions),
 );
 
 function combineWithWords(
   sources: PredictionSources,
-  elision: Elision,
-  wordDigits: string,
+  { texts, digitKey, packs }: ElisionGroup,
+  words: readonly Match[],
 ): Match[] {
-  const { packs } = elision;
-  return findStoredMatches({ ...sources, packs }, wordDigits)
+  return words
     .filter(
       word => word.source !== 'alias' && VOWEL_SOUND_PATTERN.test(word.text),
     )
-    .map(word =>
-      createDerivedMatch(sources, {
-        text: elision.text + word.text,
-        source: packs[0].languageCode,
-        digitKey: elision.digitKey + word.digitKey,
-        isExactMatch: word.isExactMatch,
-        zipf: Math.max(word.zipf, MIN_WORD_ZIPF) - elision.zipfPenalty,
-        isOffensive: word.isOffensive,
-      }),
+    .flatMap(word =>
+      texts.map((text, index) =>
+        createDerivedMatch(sources, {
+          text: text + word.text,
+          source: packs[0].languageCode,
+          digitKey: digitKey + word.digitKey,
+          isExactMatch: word.isExactMatch,
+          zipf:
+            Math.max(word.zipf, MIN_WORD_ZIPF) -
+            ELISION_ZIPF_PENALTY -
+            index * ELISION_ORDER_ZIPF_STEP,
+          isOffensive: word.isOffensive,
+        }),
+      ),
     );
 }
 
-/**
- * Combines each elision that `digits` starts with and the words that match the
- * rest. `typedKey` selects whether the apostrophe was typed or left out.
- */
-export function findElidedMatches(
+/** `typedKey` is 'digitKey' for an elision typed with key 1, and 'letterKey' for one without. */
+function findElidedMatches(
   sources: PredictionSources,
   digits: string,
   typedKey: 'digitKey' | 'letterKey',
+  findWords: (sources: PredictionSources, digits: string) => Match[],
 ): Match[] {
-  return listElisions(sources.packs).flatMap(elision => {
-    const prefix = elision[typedKey];
-    return digits.length > prefix.length && digits.startsWith(prefix)
-      ? combineWithWords(sources, elision, digits.slice(prefix.length))
-      : [];
-  });
+  return listElisionGroups(sources.packs)
+    .filter(
+      group => digits.startsWith(group[typedKey]) && digits !== group[typedKey],
+    )
+    .flatMap(group => {
+      const wordDigits = digits.slice(group[typedKey].length);
+      const words = findWords({ ...sources, packs: group.packs }, wordDigits);
+      return combineWithWords(sources, group, words);
+    });
+}
+
+/** Combines an elision typed with key 1 and every word that matches the remaining digits. */
+export function findTypedElisions(
+  sources: PredictionSources,
+  digits: string,
+): Match[] {
+  return digits.includes(PUNCTUATION_DIGIT)
+    ? findElidedMatches(sources, digits, 'digitKey', findStoredMatches)
+    : [];
+}
+
+/** Combines an elision typed without key 1 and the exact matches of the remaining digits. */
+export function findImpliedElisions(
+  sources: PredictionSources,
+  digits: string,
+): Match[] {
+  return findElidedMatches(sources, digits, 'letterKey', findExactMatches);
 }

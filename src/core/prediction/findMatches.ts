@@ -1,5 +1,5 @@
 import { findCompoundMatches } from './compounds';
-import { findElidedMatches } from './elisions';
+import { findImpliedElisions, findTypedElisions } from './elisions';
 import type { PredictionSources } from './predictionSources';
 import { rankMatches, type Match } from './ranking';
 import { findStoredMatches } from './storedMatches';
@@ -28,7 +28,7 @@ export function findMatches(
   const matches = mergeMatches(
     sources,
     findStoredMatches(sources, digits),
-    findElidedMatches(sources, digits, 'digitKey'),
+    findTypedElisions(sources, digits),
   );
   if (matches[0]?.isExactMatch) {
     return matches;
@@ -36,7 +36,7 @@ export function findMatches(
   const fallbackMatches = mergeMatches(
     sources,
     matches,
-    findElidedMatches(sources, digits, 'letterKey'),
+    findImpliedElisions(sources, digits),
   );
   return fallbackMatches.length > 0
     ? fallbackMatches

@@ -1,10 +1,7 @@
 import { toLetterKey } from '../languages/digitKey';
-import {
-  estimateWords,
-  type Lexicon,
-  type WordEstimate,
-} from './model/lexicon';
-import type { Candidate, WordContext } from './predictor';
+import type { LanguageModel } from './model/languageModel';
+import { estimateWords, type WordEstimate } from './model/lexicon';
+import type { Candidate } from './predictor';
 import { PERSONAL_WORD_BONUS } from './ranking';
 
 /** The count of candidates that the strip shows without scrolling. */
@@ -25,11 +22,10 @@ function scoreInContext(
   return (preference * probability) / priorProbability;
 }
 
-/** Returns the index of the likeliest visible exact match. `lexicon` must be built for `context`. */
+/** Returns the index of the likeliest visible exact match. */
 export function chooseHighlight(
-  lexicon: Lexicon,
+  { lexicon, context }: LanguageModel,
   candidates: readonly Candidate[],
-  context: WordContext,
 ): number {
   const texts = candidates
     .slice(0, VISIBLE_CANDIDATE_COUNT)

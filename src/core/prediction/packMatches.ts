@@ -6,23 +6,30 @@ import {
   type PackNode,
 } from '../packs/packTrie';
 import { getWordZipf, listMarkedWords, readSpelling } from '../packs/packWords';
-import { hasTypedMarks, type DigitQuery } from './digitQuery';
+import type { DigitQuery } from './digitQuery';
 import type { PredictionSources } from './predictionSources';
 import {
   computeScore,
-  createMatchFilter,
   getSourceWeights,
   ZIPF_LIMIT,
   type Match,
   type SourceWeights,
 } from './ranking';
 
-/** A position in one pack's completions. `score` is that of the next word, or -1 at the end. */
+/** The words of one pack that start with a query's letter key. */
+export interface PackPrefix {
+  pack: LanguagePack;
+  node: PackNode;
+}
+
+/** A position in one pack's completions. */
 interface CompletionCursor {
   readonly pack: LanguagePack;
-  readonly wordIndexes: Uint32Array;
+  readonly weight: number;
+  readonly wordIndexes: ArrayLike<number>;
   position: number;
-  score: number;
+  /** Proportional to the score of the word at `position`, or -1 at the end. */
+  priority: number;
 }
 
 export function readPackMatch(
@@ -47,20 +54,40 @@ export function readPackMatch(
   };
 }
 
-function advanceCursor(cursor: CompletionCursor, weights: SourceWeights): void {
-  const { pack, wordIndexes } = cursor;
-  cursor.position++;
-  if (cursor.position < wordIndexes.length) {
-    const zipf = getWordZipf(pack, wordIndexes[cursor.position]);
-    cursor.score = computeScore(zipf / ZIPF_LIMIT, pack.languageCode, weights);
-  } else {
-    cursor.score = -1;
-  }
+export function findPackPrefixes(
+  { packs }: PredictionSources,
+  { letterKey }: DigitQuery,
+): PackPrefix[] {
+  return packs
+    .map(pack => ({ pack, node: findPrefixNode(pack, letterKey) }))
+    .filter((prefix): prefix is PackPrefix => prefix.node !== null);
+}
+
+export function listExactPackMatches(
+  { packs }: PredictionSources,
+  prefixes: readonly PackPrefix[],
+): Match[] {
+  const weights = getSourceWeights(packs);
+  const matches: Match[] = [];
+  prefixes.forEach(({ pack, node }) =>
+    listExactWords(pack, node).forEach(wordIndex =>
+      matches.push(readPackMatch(pack, wordIndex, weights, true)),
+    ),
+  );
+  return matches;
+}
+
+function advanceCursor(cursor: CompletionCursor): void {
+  const { pack, weight, wordIndexes } = cursor;
+  const position = ++cursor.position;
+  cursor.priority =
+    position < wordIndexes.length
+      ? weight * getWordZipf(pack, wordIndexes[position])
+      : -1;
 }
 
 function createCursor(
-  pack: LanguagePack,
-  node: PackNode,
+  { pack, node }: PackPrefix,
   query: DigitQuery,
   weights: SourceWeights,
 ): CompletionCursor {
@@ -69,62 +96,50 @@ function createCursor(
     query.hasMarks && node.nodeIndex !== null
       ? listMarkedWords(pack, query.digits)
       : listCompletions(pack, node);
-  const cursor = { pack, wordIndexes, position: -1, score: -1 };
-  advanceCursor(cursor, weights);
+  const weight = weights[pack.languageCode] ?? 0;
+  const cursor = { pack, weight, wordIndexes, position: -1, priority: -1 };
+  advanceCursor(cursor);
   return cursor;
 }
 
 function findBestCursor(
   cursors: readonly CompletionCursor[],
-): CompletionCursor | null {
-  let bestCursor: CompletionCursor | null = null;
-  for (let index = 0; index < cursors.length; index++) {
-    if (cursors[index].score > (bestCursor?.score ?? -1)) {
+): CompletionCursor {
+  let bestCursor = cursors[0];
+  for (let index = 1; index < cursors.length; index++) {
+    if (cursors[index].priority > bestCursor.priority) {
       bestCursor = cursors[index];
     }
   }
   return bestCursor;
 }
 
-/**
- * Returns every exact match in the packs, then their best completions until
- * `targetCount` distinct words are found. Only those completions are decoded.
- */
-export function findPackMatches(
-  sources: PredictionSources,
+/** Merges the packs' completions by score, and decodes them only until `count` have passed `isAccepted`. */
+export function listPackCompletions(
+  { packs }: PredictionSources,
+  prefixes: readonly PackPrefix[],
   query: DigitQuery,
-  targetCount: number,
+  count: number,
+  isAccepted: (match: Match) => boolean,
 ): Match[] {
-  const weights = getSourceWeights(sources.packs);
-  const isAccepted = createMatchFilter(sources);
+  const weights = getSourceWeights(packs);
+  const cursors = prefixes.map(prefix => createCursor(prefix, query, weights));
   const matches: Match[] = [];
-  const cursors: CompletionCursor[] = [];
-  let acceptedCount = 0;
-
-  function addMatch(match: Match): void {
-    if (hasTypedMarks(match.digitKey, query)) {
+  while (cursors.length > 0 && matches.length < count) {
+    const cursor = findBestCursor(cursors);
+    if (cursor.priority < 0) {
+      break;
+    }
+    const match = readPackMatch(
+      cursor.pack,
+      cursor.wordIndexes[cursor.position],
+      weights,
+      false,
+    );
+    if (isAccepted(match)) {
       matches.push(match);
-      acceptedCount += isAccepted(match) ? 1 : 0;
     }
-  }
-
-  for (const pack of sources.packs) {
-    const node = findPrefixNode(pack, query.letterKey);
-    if (node) {
-      listExactWords(pack, node).forEach(wordIndex =>
-        addMatch(readPackMatch(pack, wordIndex, weights, true)),
-      );
-    }
-    if (node && acceptedCount < targetCount) {
-      cursors.push(createCursor(pack, node, query, weights));
-    }
-  }
-  let cursor = findBestCursor(cursors);
-  while (cursor && acceptedCount < targetCount) {
-    const wordIndex = cursor.wordIndexes[cursor.position];
-    addMatch(readPackMatch(cursor.pack, wordIndex, weights, false));
-    advanceCursor(cursor, weights);
-    cursor = findBestCursor(cursors);
+    advanceCursor(cursor);
   }
   return matches;
 }

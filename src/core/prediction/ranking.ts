@@ -55,7 +55,7 @@ export function computeScore(
   return frequency * (weights[source] ?? 0) + bonus;
 }
 
-function compareMatches(first: Match, second: Match): number {
+export function compareMatches(first: Match, second: Match): number {
   if (first.isExactMatch !== second.isExactMatch) {
     return first.isExactMatch ? -1 : 1;
   }

@@ -21,7 +21,7 @@ import {
   type SourceWeights,
 } from './ranking';
 import {
-  findGroupWords,
+  getGroupWords,
   indexGroup,
   listPrefixBuckets,
   listWordTables,
@@ -54,14 +54,15 @@ function createExactMatch(packs: readonly LanguagePack[], word: Word): Match {
 }
 
 /**
- * Drops the words that cannot reach the strip even with the highest base
+ * Drops the words that cannot be among the best `count` even with the highest base
  * frequency, which spares looking each of them up in its pack.
  */
 function selectTopWords(
   entries: readonly IndexedWord[],
   weights: SourceWeights,
+  count: number,
 ): readonly IndexedWord[] {
-  if (entries.length <= CANDIDATE_COUNT) {
+  if (entries.length <= count) {
     return entries;
   }
   const minScores = new Float64Array(
@@ -69,7 +70,7 @@ function selectTopWords(
       computeScore(word.frequency, word.source, weights),
     ),
   );
-  const threshold = minScores.sort()[entries.length - CANDIDATE_COUNT];
+  const threshold = minScores.sort()[entries.length - count];
   return entries.filter(
     ({ word }) =>
       computeScore(word.frequency + 1, word.source, weights) > threshold,
@@ -91,7 +92,11 @@ const getScoringCache = memoizeByIdentity((packs: readonly LanguagePack[]) => ({
     createExactMatch(packs, word),
   ),
   listTopBucketWords: memoizeByIdentity((bucket: Bucket<Word>) =>
-    selectTopWords(listBucketWords(bucket), getSourceWeights(packs)),
+    selectTopWords(
+      listBucketWords(bucket),
+      getSourceWeights(packs),
+      CANDIDATE_COUNT,
+    ),
   ),
 }));
 
@@ -114,44 +119,62 @@ export function getUserMatch(
   return isExactMatch ? match : { ...match, isExactMatch };
 }
 
-function findTableWords(
-  packs: readonly LanguagePack[],
-  table: WordTable,
-  query: DigitQuery,
-): IndexedWord[] {
-  const { letterKey, hasMarks } = query;
-  const groupWords = findGroupWords(table, letterKey);
-  const prefixWords =
-    letterKey.length < WORD_GROUP_KEY_LENGTH
-      ? listPrefixBuckets(table, letterKey).flatMap(
-          hasMarks
-            ? listMarkedBucketWords
-            : getScoringCache(packs).listTopBucketWords,
-        )
-      : groupWords;
-  const completions = prefixWords.filter(
-    entry =>
-      entry.letterKey !== letterKey &&
-      hasTypedMarks(entry.word.digitKey, query),
-  );
-  return groupWords
-    .filter(
-      entry =>
-        entry.letterKey === letterKey &&
-        hasTypedMarks(entry.word.digitKey, query),
-    )
-    .concat(selectTopWords(completions, getSourceWeights(packs)));
+function toUserMatches(
+  sources: PredictionSources,
+  entries: readonly IndexedWord[],
+  isExactMatch: boolean,
+): Match[] {
+  return entries
+    .filter(({ word }) => isWordAvailable(sources, word))
+    .map(({ word }) => getUserMatch(sources, word, isExactMatch));
 }
 
-/** Returns the exact matches and best completions among added words, learned words and alias triggers. */
-export function findUserMatches(
+/** Returns the added words, learned words and alias triggers of the query's letter key. */
+export function listExactUserMatches(
+  sources: PredictionSources,
+  { letterKey }: DigitQuery,
+): Match[] {
+  const entries = listWordTables(sources.dictionary).flatMap(table =>
+    getGroupWords(table, letterKey).filter(
+      entry => entry.letterKey === letterKey,
+    ),
+  );
+  return toUserMatches(sources, entries, true);
+}
+
+function listPrefixWords(
+  packs: readonly LanguagePack[],
+  table: WordTable,
+  { letterKey, hasMarks }: DigitQuery,
+): IndexedWord[] {
+  if (letterKey.length >= WORD_GROUP_KEY_LENGTH) {
+    return getGroupWords(table, letterKey).filter(entry =>
+      entry.letterKey.startsWith(letterKey),
+    );
+  }
+  return listPrefixBuckets(table, letterKey).flatMap(
+    hasMarks
+      ? listMarkedBucketWords
+      : getScoringCache(packs).listTopBucketWords,
+  );
+}
+
+/** Returns, unordered, at least the best `count` longer words among them. */
+export function listUserCompletions(
   sources: PredictionSources,
   query: DigitQuery,
+  count: number,
 ): Match[] {
-  return listWordTables(sources.dictionary)
-    .flatMap(table => findTableWords(sources.packs, table, query))
-    .filter(({ word }) => isWordAvailable(sources, word))
-    .map(({ letterKey, word }) =>
-      getUserMatch(sources, word, letterKey === query.letterKey),
+  const { packs, dictionary } = sources;
+  const entries = listWordTables(dictionary)
+    .flatMap(table => listPrefixWords(packs, table, query))
+    .filter(
+      ({ letterKey, word }) =>
+        letterKey !== query.letterKey && hasTypedMarks(word.digitKey, query),
     );
+  return toUserMatches(
+    sources,
+    selectTopWords(entries, getSourceWeights(packs), count),
+    false,
+  );
 }

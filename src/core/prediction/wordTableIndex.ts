@@ -32,17 +32,12 @@ export const indexGroup = memoizeByIdentity(
     group.map(word => ({ letterKey: toLetterKey(word.digitKey), word })),
 );
 
-/**
- * Returns the words in the group of `letterKey` that start with it. The group
- * of a key shorter than `WORD_GROUP_KEY_LENGTH` has only its exact matches.
- */
-export function findGroupWords(
+/** The group of a key shorter than `WORD_GROUP_KEY_LENGTH` has only its exact matches. */
+export function getGroupWords(
   table: WordTable,
   letterKey: string,
-): IndexedWord[] {
-  return indexGroup(getGroup(table, getWordAddress(letterKey))).filter(entry =>
-    entry.letterKey.startsWith(letterKey),
-  );
+): readonly IndexedWord[] {
+  return indexGroup(getGroup(table, getWordAddress(letterKey)));
 }
 
 /** `letterKey` has at most `WORD_BUCKET_KEY_LENGTH` digits. */

@@ -1,3 +1,4 @@
+import { createModelCache } from '../prediction/model/languageModel';
 import type { PredictionSources } from '../prediction/predictionSources';
 import { decodeSwipe } from './decoding/decodeSwipe';
 import { decodeTaps } from './decoding/decodeTaps';
@@ -5,9 +6,10 @@ import type { TouchDecoder } from './touchDecoder';
 
 /** Does no work until a query, so a new decoder can follow every dictionary change. */
 export function createTouchDecoder(sources: PredictionSources): TouchDecoder {
+  const getModel = createModelCache(sources);
   return {
-    decodeTaps: (taps, context) => decodeTaps(sources, taps, context),
+    decodeTaps: (taps, context) => decodeTaps(getModel(context), taps),
     decodeSwipe: (samples, literalDigits, context) =>
-      decodeSwipe(sources, samples, literalDigits, context),
+      decodeSwipe(getModel(context), samples, literalDigits),
   };
 }

@@ -1,9 +1,9 @@
 import type { ScreenShape } from '../device/watchHardware';
+import { findNearestDigit } from './decoding/keyCost';
 import type { DigitKeyId } from './gesture';
 import {
   getRectCenter,
   GRID_KEY_IDS,
-  GRID_SIZE,
   toGridPoint,
   type GridKeyId,
   type KeyboardLayout,
@@ -73,16 +73,11 @@ export function isGridKey(target: TouchTarget): target is GridKeyId {
   return GRID_KEY_IDS.some(key => key === target);
 }
 
-function toGridIndex(coordinate: number): number {
-  return Math.min(Math.max(Math.floor(coordinate), 0), GRID_SIZE - 1);
-}
-
 export function findNearestGridKey(
   layout: KeyboardLayout,
   point: Point,
 ): GridKeyId {
-  const { x, y } = toGridPoint(layout, point);
-  return GRID_KEY_IDS[toGridIndex(y) * GRID_SIZE + toGridIndex(x)];
+  return GRID_KEY_IDS[findNearestDigit(toGridPoint(layout, point)) - 1];
 }
 
 /** Key 0 also takes the points below it, so that a swipe may overshoot. */
@@ -117,11 +112,14 @@ export function findTouchTarget(
   if (point.y < layout.grid.top) {
     return point.y < layout.strip.top ? 'preview' : 'strip';
   }
+  const letterKey = findNearestGridKey(layout, point);
+  if (computeDistanceToRect(point, layout.grid) === 0) {
+    return letterKey;
+  }
   const key = findNearestKey(layout, point);
   if (!GUARDED_KEYS.includes(key)) {
     return key;
   }
-  const letterKey = findNearestGridKey(layout, point);
   const center = getRectCenter(layout.keys[letterKey]);
   const deviationCount = Math.hypot(
     (point.x - center.x) / (TAP_DEVIATION.x * layout.screen.width),

@@ -14,11 +14,16 @@ const USAGE_PRIOR_COUNT = 2000;
 const BIGRAM_PRIOR_COUNT = 30;
 const PRIOR_COUNT_PER_BIGRAM = 4;
 
+export interface LanguageModel extends ModelComponent {
+  readonly sources: PredictionSources;
+  readonly context: WordContext;
+}
+
 /** Estimates P(word | context) by interpolating the user's bigrams, the user's word counts and the packs. */
-export function createLanguageModel(
+function createLanguageModel(
   sources: PredictionSources,
   context: WordContext,
-): ModelComponent {
+): LanguageModel {
   const { packs, dictionary } = sources;
   const bigrams =
     context.previousWord === null
@@ -49,8 +54,26 @@ export function createLanguageModel(
     }),
   ];
   return {
+    sources,
+    context,
     lexicon: components.flatMap(component => component.lexicon),
     listNextWords: maxCount =>
       components.flatMap(component => component.listNextWords(maxCount)),
+  };
+}
+
+/** Reuses a model, and so the results in its nodes, until the context changes. */
+export function createModelCache(
+  sources: PredictionSources,
+): (context: WordContext) => LanguageModel {
+  let model: LanguageModel | null = null;
+  return context => {
+    if (
+      model?.context.previousWord !== context.previousWord ||
+      model.context.previousLanguage !== context.previousLanguage
+    ) {
+      model = createLanguageModel(sources, context);
+    }
+    return model;
   };
 }

@@ -10,14 +10,31 @@ export interface WordEstimate {
   priorProbability: number;
 }
 
-/** One letter-key prefix in a trie of words with their probabilities in a context. */
-export interface LexiconNode {
+/**
+ * One letter-key prefix in a trie of words with their probabilities in a
+ * context. It keeps its results, because every tap of a word repeats the search.
+ */
+export abstract class LexiconNode {
   /** The probability, without bigrams, of the likeliest word that starts with the prefix. */
-  readonly bestProbability: number;
+  abstract readonly bestProbability: number;
+  private readonly children: (LexiconNode | null)[] = [];
+  private words: readonly WordEstimate[] | null = null;
+
   /** `digit` is from 2 to 9. */
-  findChild(digit: number): LexiconNode | null;
-  /** Returns the words whose letter key is the prefix. */
-  listWords(): WordEstimate[];
+  findChild(digit: number): LexiconNode | null {
+    if (this.children[digit] === undefined) {
+      this.children[digit] = this.createChild(digit);
+    }
+    return this.children[digit];
+  }
+
+  /** Returns the likeliest words whose letter key is the prefix. */
+  listWords(): readonly WordEstimate[] {
+    return (this.words ??= this.estimateWords());
+  }
+
+  protected abstract createChild(digit: number): LexiconNode | null;
+  protected abstract estimateWords(): WordEstimate[];
 }
 
 /** The roots of the tries of all model components. */
@@ -52,7 +69,10 @@ export function sumEstimates(
   );
 }
 
-function listTrieWords(root: LexiconNode, letterKey: string): WordEstimate[] {
+function listTrieWords(
+  root: LexiconNode,
+  letterKey: string,
+): readonly WordEstimate[] {
   let node: LexiconNode | null = root;
   for (let depth = 0; node && depth < letterKey.length; depth++) {
     node = node.findChild(Number(letterKey[depth]));

@@ -25,7 +25,7 @@ import type { WordContext } from '../predictor';
 import { getSourceWeights, type SourceWeights } from '../ranking';
 import {
   zipfToProbability,
-  type LexiconNode,
+  LexiconNode,
   type ModelComponent,
   type WordEstimate,
 } from './lexicon';
@@ -39,13 +39,14 @@ const CURRENT_LANGUAGE_ODDS = 5;
 /** The probability that a word's language is independent of the previous word's. */
 const LANGUAGE_SWITCH_PROBABILITY = 0.05;
 
-/** The count of a pack's most frequent words that are next-word candidates after any word. */
-const FREQUENT_WORD_COUNT = 3;
+/** A pack's rarer words of the same letter key are too improbable to be estimated. */
+const MAX_WORDS_PER_KEY = 8;
 
 interface PackContext {
   pack: LanguagePack;
   weights: SourceWeights;
   successors: Successors;
+  languageProbability: number;
   /** The pack's share of the whole model. */
   share: number;
   /** The same without context. */
@@ -77,26 +78,27 @@ function estimateWord(
   };
 }
 
-class PackLexiconNode implements LexiconNode {
+class PackLexiconNode extends LexiconNode {
   readonly bestProbability: number;
 
   constructor(
     private readonly context: PackContext,
     private readonly node: PackNode,
   ) {
+    super();
     this.bestProbability =
       context.share * zipfToProbability(node.bestFrequency / STEPS_PER_DECADE);
   }
 
-  findChild(digit: number): LexiconNode | null {
+  protected createChild(digit: number): LexiconNode | null {
     const child = findChildNode(this.context.pack, this.node, digit);
     return child && new PackLexiconNode(this.context, child);
   }
 
-  listWords(): WordEstimate[] {
-    return listExactWords(this.context.pack, this.node).map(wordIndex =>
-      estimateWord(this.context, wordIndex, true),
-    );
+  protected estimateWords(): WordEstimate[] {
+    return listExactWords(this.context.pack, this.node)
+      .slice(0, MAX_WORDS_PER_KEY)
+      .map(wordIndex => estimateWord(this.context, wordIndex, true));
   }
 }
 
@@ -106,11 +108,15 @@ function createPackComponent(context: PackContext): ModelComponent {
   return {
     lexicon: [new PackLexiconNode(context, rootNode)],
     listNextWords(maxCount) {
+      // An unlikely language can fill only a few positions.
+      const wordCount = Math.ceil(maxCount * context.languageProbability);
       const wordIndexes = new Set([
-        ...listSuccessorWords(pack, successors, maxCount),
-        ...listCompletions(pack, rootNode).subarray(0, FREQUENT_WORD_COUNT),
+        ...listSuccessorWords(pack, successors, wordCount),
+        ...listCompletions(pack, rootNode).subarray(0, wordCount),
       ]);
-      return [...wordIndexes].map(index => estimateWord(context, index, false));
+      return [...wordIndexes]
+        .slice(0, wordCount)
+        .map(index => estimateWord(context, index, false));
     },
   };
 }
@@ -163,6 +169,7 @@ export function createPackComponents(
       pack,
       weights,
       successors,
+      languageProbability,
       share: totalShare * languageProbability,
       priorShare: totalPriorShare / packs.length,
     });

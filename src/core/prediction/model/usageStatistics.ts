@@ -19,10 +19,11 @@ function combineCounts(parts: readonly UsageCounts[]): UsageCounts {
   };
 }
 
-export const countGroupUsage = memoizeByIdentity((group: Group<Word>) =>
-  combineCounts(
-    group.map(({ frequency }) => ({ total: frequency, max: frequency })),
-  ),
+export const countGroupUsage = memoizeByIdentity(
+  (group: Group<Word>): UsageCounts => ({
+    total: group.reduce((sum, word) => sum + word.frequency, 0),
+    max: group.reduce((max, word) => Math.max(max, word.frequency), 0),
+  }),
 );
 
 export const countBucketUsage = memoizeByIdentity((bucket: Bucket<Word>) =>

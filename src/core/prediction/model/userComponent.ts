@@ -18,7 +18,7 @@ import {
   listWordTables,
   type IndexedWord,
 } from '../wordTableIndex';
-import type { LexiconNode, ModelComponent, WordEstimate } from './lexicon';
+import { LexiconNode, type ModelComponent, type WordEstimate } from './lexicon';
 import {
   countBucketUsage,
   countGroupUsage,
@@ -79,7 +79,7 @@ function estimateWord(
 }
 
 /** Follows the table's buckets and groups for the first digits, and filters one group after them. */
-class TableLexiconNode implements LexiconNode {
+class TableLexiconNode extends LexiconNode {
   readonly bestProbability: number;
 
   constructor(
@@ -90,11 +90,12 @@ class TableLexiconNode implements LexiconNode {
     private readonly entries: readonly IndexedWord[],
     private readonly maxUsageCount: number,
   ) {
+    super();
     this.bestProbability =
       maxUsageCount * context.probabilityPerUse + USER_DEFINED_PROBABILITY;
   }
 
-  findChild(digit: number): LexiconNode | null {
+  protected createChild(digit: number): LexiconNode | null {
     const prefix = this.prefix + digit;
     return prefix.length > WORD_GROUP_KEY_LENGTH
       ? this.filterEntries(prefix)
@@ -142,7 +143,7 @@ class TableLexiconNode implements LexiconNode {
       : null;
   }
 
-  listWords(): WordEstimate[] {
+  protected estimateWords(): WordEstimate[] {
     const { context, prefix } = this;
     return this.entries
       .filter(

@@ -95,10 +95,21 @@ test.each(['368', '3618'])('finds a contraction on the path %s', digits => {
   expect(decodeTexts(createStroke(digits))[0]).toBe("don't");
 });
 
-test('orders words by their probability after the previous word', () => {
-  expect(
-    decodeTexts(createStroke('463'), { context: createContext('go') })[0],
-  ).toBe('home');
+test('highlights the word that the previous word favours', () => {
+  const { candidates, highlightedIndex } = decodeSwipe(createStroke('463'), {
+    context: createContext('go'),
+  });
+
+  expect(candidates[highlightedIndex].text).toBe('home');
+});
+
+test('applies the ranking rule to a path with only one sequence', () => {
+  const dictionary = { words: [createWord('home')] };
+
+  expect(decodeTexts(createStroke('463'), { dictionary })).toEqual([
+    'home',
+    'good',
+  ]);
 });
 
 test('always offers the best exact match of the literal sequence', () => {

@@ -1,27 +1,32 @@
+import { toLetterKey } from '../../languages/digitKey';
 import { findMatches } from '../../prediction/findMatches';
 import { chooseHighlight } from '../../prediction/highlight';
-import { createLanguageModel } from '../../prediction/model/languageModel';
+import type { LanguageModel } from '../../prediction/model/languageModel';
 import { sumEstimates } from '../../prediction/model/lexicon';
-import type { PredictionSources } from '../../prediction/predictionSources';
-import type { WordContext } from '../../prediction/predictor';
-import { getHiddenWordSet, type Match } from '../../prediction/ranking';
-import { toLetterKey } from '../../languages/digitKey';
+import type { Match } from '../../prediction/ranking';
+import { findExactMatches } from '../../prediction/storedMatches';
 import type { DecodedWord, SwipeSample } from '../touchDecoder';
-import { searchSequences, type DecodedSequence } from './searchSequences';
+import {
+  searchSequences,
+  type DecodedSequence,
+  type SearchLimits,
+} from './searchSequences';
 import { createSwipeLattice } from './swipeLattice';
 
-const SWIPE_SEQUENCE_COUNT = 6;
-const MAX_SWIPE_STEP_COUNT = 400;
+const SWIPE_SEARCH_LIMITS: SearchLimits = {
+  costMargin: 9,
+  sequenceCount: 6,
+  maxStepCount: 400,
+};
 
 const SWIPE_CANDIDATE_COUNT = 15;
 
 /** Orders the words of all sequences by path likelihood times word probability. */
 function mergeSequences(sequences: readonly DecodedSequence[]): Match[] {
-  const minTouchCost = Math.min(...sequences.map(({ touchCost }) => touchCost));
   const estimates = sequences.flatMap(({ words, touchCost }) =>
     words.map(word => ({
       ...word,
-      probability: word.probability * Math.exp(minTouchCost - touchCost),
+      probability: word.probability * Math.exp(-touchCost),
     })),
   );
   return sumEstimates(estimates)
@@ -29,45 +34,46 @@ function mergeSequences(sequences: readonly DecodedSequence[]): Match[] {
     .map(estimate => estimate.match);
 }
 
-export function decodeSwipe(
-  sources: PredictionSources,
-  samples: readonly SwipeSample[],
+/** A path that allows at most one sequence goes to the ranking rule, as taps do. */
+function rankSequences(
+  model: LanguageModel,
+  sequences: readonly DecodedSequence[],
   literalDigits: string,
-  context: WordContext,
 ): DecodedWord {
-  const { lexicon } = createLanguageModel(sources, context);
-  const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
-  const literalMatches = findMatches(sources, literalDigits);
-  const candidates =
-    samples.length === 0
-      ? []
-      : mergeSequences(
-          searchSequences({
-            lattice: createSwipeLattice(samples),
-            lexicon,
-            hiddenWords,
-            literalDigits,
-            sequenceCount: SWIPE_SEQUENCE_COUNT,
-            maxStepCount: MAX_SWIPE_STEP_COUNT,
-          }),
-        );
-  if (candidates.length === 0) {
+  if (sequences.length > 1) {
+    const candidates = mergeSequences(sequences);
     return {
-      digits: literalDigits,
-      candidates: literalMatches,
-      highlightedIndex: chooseHighlight(lexicon, literalMatches, context),
+      digits: toLetterKey(candidates[0].digitKey),
+      candidates,
+      highlightedIndex: 0,
     };
   }
-  const literalWord = literalMatches.find(match => match.isExactMatch);
-  if (
-    literalWord &&
-    !candidates.some(({ text }) => text === literalWord.text)
-  ) {
-    candidates.push(literalWord);
-  }
+  const digits = sequences[0]?.digits ?? literalDigits;
+  const candidates = findMatches(model.sources, digits).filter(
+    match => !match.isOffensive || digits === literalDigits,
+  );
   return {
-    digits: toLetterKey(candidates[0].digitKey),
+    digits,
     candidates,
-    highlightedIndex: 0,
+    highlightedIndex: chooseHighlight(model, candidates),
   };
+}
+
+export function decodeSwipe(
+  model: LanguageModel,
+  samples: readonly SwipeSample[],
+  literalDigits: string,
+): DecodedWord {
+  const sequences = searchSequences(
+    model,
+    createSwipeLattice(samples),
+    literalDigits,
+    SWIPE_SEARCH_LIMITS,
+  ).filter(sequence => sequence.words.length > 0);
+  const word = rankSequences(model, sequences, literalDigits);
+  const literalMatch = findExactMatches(model.sources, literalDigits).at(0);
+  return literalMatch &&
+    !word.candidates.some(({ text }) => text === literalMatch.text)
+    ? { ...word, candidates: [...word.candidates, literalMatch] }
+    : word;
 }

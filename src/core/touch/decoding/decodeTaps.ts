@@ -1,26 +1,33 @@
 import { PUNCTUATION_DIGIT, toLetterKey } from '../../languages/digitKey';
 import { findMatches } from '../../prediction/findMatches';
 import { chooseHighlight } from '../../prediction/highlight';
-import { createLanguageModel } from '../../prediction/model/languageModel';
+import type { LanguageModel } from '../../prediction/model/languageModel';
 import {
   estimateWords,
+  sumEstimates,
   zipfToProbability,
   type Lexicon,
+  type WordEstimate,
 } from '../../prediction/model/lexicon';
-import type { PredictionSources } from '../../prediction/predictionSources';
-import type { WordContext } from '../../prediction/predictor';
-import { getHiddenWordSet, type Match } from '../../prediction/ranking';
+import type { Match } from '../../prediction/ranking';
 import type { DecodedWord, KeyTap } from '../touchDecoder';
-import { searchSequences, type DecodedSequence } from './searchSequences';
+import {
+  searchSequences,
+  type DecodedSequence,
+  type SearchLimits,
+} from './searchSequences';
 import { createTapLattice } from './tapLattice';
 
-const TAP_SEQUENCE_COUNT = 3;
-const MAX_TAP_STEP_COUNT = 100;
+const TAP_SEARCH_LIMITS: SearchLimits = {
+  costMargin: 9,
+  sequenceCount: 2,
+  maxStepCount: 120,
+};
 
 const ALTERNATIVE_INDEX = 2;
 
 /** Discounts words that need more taps, since the decision matters most at a word's last tap. */
-const COMPLETION_WEIGHT = 0.03;
+const COMPLETION_WEIGHT = 0.02;
 
 /** The probability that a punctuation mark follows a word. */
 const PUNCTUATION_PROBABILITY = 0.1;
@@ -32,25 +39,23 @@ const ADJOINING_WORD_PROBABILITY = 0.01;
 interface Interpretation {
   digits: string;
   likelihood: number;
-  bestWord: Match | undefined;
+  words: readonly WordEstimate[];
 }
 
 function interpretSequence({
   digits,
   touchCost,
   words,
+  probability,
   prefixProbability,
 }: DecodedSequence): Interpretation {
   // `prefixProbability` ignores marks, so it says nothing about a sequence with one.
   const completionProbability = digits.includes(PUNCTUATION_DIGIT)
     ? 0
     : COMPLETION_WEIGHT * prefixProbability;
-  const probability = (words[0]?.probability ?? 0) + completionProbability;
-  return {
-    digits,
-    likelihood: Math.exp(-touchCost) * probability,
-    bestWord: words[0]?.match,
-  };
+  const likelihood =
+    Math.exp(-touchCost) * (probability + completionProbability);
+  return { digits, likelihood, words };
 }
 
 /** Returns the probability that the last mark in `digits` is punctuation between words. */
@@ -76,77 +81,64 @@ function estimatePunctuation(lexicon: Lexicon, digits: string): number {
 function interpretLiterally(
   lexicon: Lexicon,
   digits: string,
-  [firstMatch]: readonly (Match | undefined)[],
+  firstMatch: Match | undefined,
 ): Interpretation {
-  const isExactMatch = firstMatch?.isExactMatch ?? false;
   const wordProbability =
     zipfToProbability(firstMatch?.zipf ?? 0) *
-    (isExactMatch ? 1 : COMPLETION_WEIGHT);
-  return {
-    digits,
-    likelihood: wordProbability + estimatePunctuation(lexicon, digits),
-    bestWord: isExactMatch ? firstMatch : undefined,
-  };
+    (firstMatch?.isExactMatch ? 1 : COMPLETION_WEIGHT);
+  const likelihood = wordProbability + estimatePunctuation(lexicon, digits);
+  return { digits, likelihood, words: [] };
 }
 
 function insertAlternatives(
   { digits, candidates, highlightedIndex }: DecodedWord,
-  alternatives: readonly Interpretation[],
+  alternatives: readonly (Match | undefined)[],
 ): DecodedWord {
   const strip = [...candidates];
   // The highlighted word must stay visible.
   let index = Math.max(ALTERNATIVE_INDEX, highlightedIndex + 1);
-  for (const { bestWord } of alternatives) {
-    if (bestWord && !strip.some(({ text }) => text === bestWord.text)) {
-      strip.splice(index++, 0, bestWord);
+  for (const match of alternatives) {
+    if (match?.isExactMatch && !strip.some(({ text }) => text === match.text)) {
+      strip.splice(index++, 0, match);
     }
   }
   return { digits, candidates: strip, highlightedIndex };
 }
 
 export function decodeTaps(
-  sources: PredictionSources,
+  model: LanguageModel,
   taps: readonly KeyTap[],
-  context: WordContext,
 ): DecodedWord {
-  const { lexicon } = createLanguageModel(sources, context);
-  const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
   const literalDigits = taps.map(tap => tap.digit).join('');
-  const literalMatches = findMatches(sources, literalDigits);
-
-  const interpretations = searchSequences({
-    lattice: createTapLattice(taps),
-    lexicon,
-    hiddenWords,
+  const literalMatches = findMatches(model.sources, literalDigits);
+  const interpretations = searchSequences(
+    model,
+    createTapLattice(taps),
     literalDigits,
-    sequenceCount: TAP_SEQUENCE_COUNT,
-    maxStepCount: MAX_TAP_STEP_COUNT,
-  }).map(interpretSequence);
-  const literal =
-    interpretations.find(
-      ({ digits, bestWord }) => digits === literalDigits && bestWord,
-    ) ?? interpretLiterally(lexicon, literalDigits, literalMatches);
-  const corrections = interpretations.filter(
-    ({ digits }) => digits !== literalDigits,
-  );
-  const ranking = [literal, ...corrections].sort(
-    (first, second) => second.likelihood - first.likelihood,
-  );
+    TAP_SEARCH_LIMITS,
+  )
+    .map(interpretSequence)
+    .concat(interpretLiterally(model.lexicon, literalDigits, literalMatches[0]))
+    .sort((first, second) => second.likelihood - first.likelihood);
 
-  const correctedMatches =
-    ranking[0] === literal
+  const bestDigits = interpretations[0].digits;
+  const corrections =
+    bestDigits === literalDigits
       ? []
-      : findMatches(sources, ranking[0].digits).filter(
+      : findMatches(model.sources, bestDigits).filter(
           match => !match.isOffensive,
         );
-  const isCorrected = correctedMatches.length > 0;
-  const digits = isCorrected ? ranking[0].digits : literalDigits;
-  const candidates = isCorrected ? correctedMatches : literalMatches;
-  const highlightedIndex = chooseHighlight(lexicon, candidates, context);
-  const runnerUp =
-    ranking.find(other => other.digits !== digits && other.bestWord) ?? literal;
+  const [digits, candidates] =
+    corrections.length > 0
+      ? [bestDigits, corrections]
+      : [literalDigits, literalMatches];
+  const highlightedIndex = chooseHighlight(model, candidates);
+
+  const runnerUp = interpretations.find(
+    other => other.digits !== digits && other.words.length > 0,
+  );
   return insertAlternatives({ digits, candidates, highlightedIndex }, [
-    runnerUp,
-    literal,
+    runnerUp && sumEstimates(runnerUp.words)[0].match,
+    literalMatches[0],
   ]);
 }

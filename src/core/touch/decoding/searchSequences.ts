@@ -3,27 +3,18 @@ import {
   hasTypedMarks,
   isUntypedElision,
 } from '../../prediction/digitQuery';
-import {
-  estimateWords,
-  type Lexicon,
-  type LexiconNode,
-  type WordEstimate,
-} from '../../prediction/model/lexicon';
+import type { LanguageModel } from '../../prediction/model/languageModel';
+import type { WordEstimate } from '../../prediction/model/lexicon';
+import { getHiddenWordSet } from '../../prediction/ranking';
 import type { LatticeState } from './lattice';
 import { createStepQueue, takeStep, type Hypothesis } from './latticeWalk';
 
-/** The search ends at this cost above the best word. */
-const COST_MARGIN = 9;
-
-export interface SequenceSearch {
-  lattice: LatticeState;
-  lexicon: Lexicon;
-  hiddenWords: ReadonlySet<string>;
-  /** The only sequence that may give an offensive word. */
-  literalDigits: string;
-  /** The search ends when this many sequences with words beat every open hypothesis. */
+export interface SearchLimits {
+  /** The search ends at this cost above the best sequence. */
+  costMargin: number;
+  /** It also ends when this many sequences with words beat every open hypothesis. */
   sequenceCount: number;
-  /** Bounds the duration of the search. */
+  /** Bounds its duration. */
   maxStepCount: number;
 }
 
@@ -31,58 +22,87 @@ export interface SequenceSearch {
 export interface DecodedSequence {
   digits: string;
   touchCost: number;
-  /** The exact matches, likeliest first. */
+  /** The exact matches, once per trie that has them. */
   words: WordEstimate[];
+  /** The total probability of `words`. */
+  probability: number;
   /** The probability of the likeliest word that starts with the sequence's letter key. */
   prefixProbability: number;
 }
 
-function completeSequence(
-  { lexicon, hiddenWords, literalDigits }: SequenceSearch,
-  { prefix: { digits, node }, touchCost }: Hypothesis,
-): DecodedSequence {
-  const query = createDigitQuery(digits);
-  const words = estimateWords(lexicon, query.letterKey).filter(
-    ({ match }) =>
-      hasTypedMarks(match.digitKey, query) &&
-      !isUntypedElision(match, query) &&
-      !hiddenWords.has(match.text) &&
-      (!match.isOffensive || digits === literalDigits),
-  );
-  return { digits, touchCost, words, prefixProbability: node.bestProbability };
+function createSequence({ prefix, touchCost }: Hypothesis): DecodedSequence {
+  return {
+    digits: prefix.digits,
+    touchCost,
+    words: [],
+    probability: 0,
+    prefixProbability: prefix.node.bestProbability,
+  };
+}
+
+function listOfferedWords(
+  { sources }: LanguageModel,
+  { prefix }: Hypothesis,
+  literalDigits: string,
+): WordEstimate[] {
+  const query = createDigitQuery(prefix.digits);
+  const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
+  return prefix.node
+    .listWords()
+    .filter(
+      ({ match }) =>
+        hasTypedMarks(match.digitKey, query) &&
+        !isUntypedElision(match, query) &&
+        !hiddenWords.has(match.text) &&
+        (!match.isOffensive || prefix.digits === literalDigits),
+    );
 }
 
 function computeCostLimit(
-  sequences: readonly DecodedSequence[],
-  sequenceCount: number,
+  sequences: Iterable<DecodedSequence>,
+  { costMargin, sequenceCount }: SearchLimits,
 ): number {
-  const costs = new Float64Array(
-    sequences.map(
-      ({ touchCost, words }) =>
-        touchCost - Math.log(words[0]?.probability ?? 0),
-    ),
+  const costs = Float64Array.from(
+    sequences,
+    ({ touchCost, probability }) => touchCost - Math.log(probability),
   ).sort();
-  return Math.min(costs[0] + COST_MARGIN, costs[sequenceCount - 1] ?? Infinity);
+  return Math.min(costs[0] + costMargin, costs[sequenceCount - 1] ?? Infinity);
 }
 
-/** Finds the likeliest digit sequences by a best-first search over the lattice and the tries. */
-export function searchSequences(search: SequenceSearch): DecodedSequence[] {
-  const queue = createStepQueue(search.lattice, search.lexicon);
-  const sequences: DecodedSequence[] = [];
+/**
+ * Finds the likeliest digit sequences by a best-first search over the lattice
+ * and the model's tries. Only `literalDigits` may give an offensive word.
+ */
+export function searchSequences(
+  model: LanguageModel,
+  lattice: LatticeState,
+  literalDigits: string,
+  limits: SearchLimits,
+): DecodedSequence[] {
+  const queue = createStepQueue(lattice, model.lexicon);
+  const sequences = new Map<string, DecodedSequence>();
   let costLimit = Infinity;
-  for (let stepCount = 0; stepCount < search.maxStepCount; stepCount++) {
+  for (let stepCount = 0; stepCount < limits.maxStepCount; stepCount++) {
     const step = queue.pop();
     if (!step || step.cost > costLimit) {
       break;
     }
     const hypothesis = takeStep(queue, step);
-    if (
-      hypothesis?.state.isFinal &&
-      !sequences.some(({ digits }) => digits === hypothesis.prefix.digits)
-    ) {
-      sequences.push(completeSequence(search, hypothesis));
-      costLimit = computeCostLimit(sequences, search.sequenceCount);
+    if (!hypothesis?.state.isFinal) {
+      continue;
+    }
+    const sequence =
+      sequences.get(hypothesis.prefix.digits) ?? createSequence(hypothesis);
+    sequences.set(sequence.digits, sequence);
+    const words = listOfferedWords(model, hypothesis, literalDigits);
+    if (words.length > 0) {
+      sequence.words.push(...words);
+      sequence.probability += words.reduce(
+        (sum, word) => sum + word.probability,
+        0,
+      );
+      costLimit = computeCostLimit(sequences.values(), limits);
     }
   }
-  return sequences;
+  return [...sequences.values()];
 }

@@ -78,10 +78,13 @@ function listEdges(
   return sortEdges(edges);
 }
 
-/** A word's first key lies at the stroke's start and its last key at the end. `samples` is not empty. */
+/** A word's first key lies at the stroke's start and its last key at the end. */
 export function createSwipeLattice(
   samples: readonly SwipeSample[],
 ): LatticeState {
+  if (samples.length === 0) {
+    return { isFinal: false, edges: [] };
+  }
   const costs = computeSwipeCosts(createSwipePath(samples));
   const anchors = GRID_DIGITS.flatMap(digit => findAnchors(costs, digit)).sort(
     (first, second) => first.pointIndex - second.pointIndex,
