@@ -5,6 +5,6 @@ export interface KeyValueStorage {
   setString(key: string, value: string): void;
   removeKey(key: string): void;
   listKeys(): string[];
-  /** Rewrites the backing file without overwritten and removed values. */
+  /** Drops overwritten and removed values from the backing file. It is not a secure erase. */
   compactFile(): void;
 }
