@@ -16,7 +16,7 @@ interface UiLanguageSource {
 }
 
 async function loadStrings(languageCode: LanguageCode): Promise<ResourceKey> {
-  const [strings] = await LOCALE_LOADERS[languageCode]();
+  const [strings] = await Promise.all(LOCALE_LOADERS[languageCode]());
   return strings.default;
 }
 

@@ -1,12 +1,30 @@
 import type { ResourceKey } from 'i18next';
 
-type LocaleLoader = () => Promise<[{ default: ResourceKey }, unknown]>;
+type LocaleLoader = () => [
+  strings: Promise<{ default: ResourceKey }>,
+  pluralRules: Promise<unknown>,
+];
 
-/** Each loader imports the strings of one language and its plural rules. */
+/** Metro resolves only literal import paths, so each language is listed. */
 export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
-  en: () =>
-    Promise.all([
-      import('./locales/en.json'),
-      import('@formatjs/intl-pluralrules/locale-data/en.js'),
-    ]),
+  de: () => [
+    import('./locales/de.json'),
+    import('@formatjs/intl-pluralrules/locale-data/de.js'),
+  ],
+  en: () => [
+    import('./locales/en.json'),
+    import('@formatjs/intl-pluralrules/locale-data/en.js'),
+  ],
+  lt: () => [
+    import('./locales/lt.json'),
+    import('@formatjs/intl-pluralrules/locale-data/lt.js'),
+  ],
+  nl: () => [
+    import('./locales/nl.json'),
+    import('@formatjs/intl-pluralrules/locale-data/nl.js'),
+  ],
+  pl: () => [
+    import('./locales/pl.json'),
+    import('@formatjs/intl-pluralrules/locale-data/pl.js'),
+  ],
 };
