@@ -65,15 +65,13 @@ function selectTopWords(
   if (entries.length <= count) {
     return entries;
   }
-  const minScores = new Float64Array(
-    entries.map(({ word }) =>
-      computeScore(word.frequency, word.source, weights),
-    ),
+  const minScores = entries.map(({ word }) =>
+    computeScore(word.frequency, word.source, weights),
   );
-  const threshold = minScores.sort()[entries.length - count];
+  const threshold = new Float64Array(minScores).sort()[entries.length - count];
   return entries.filter(
-    ({ word }) =>
-      computeScore(word.frequency + 1, word.source, weights) > threshold,
+    ({ word }, index) =>
+      minScores[index] + (weights[word.source] ?? 0) > threshold,
   );
 }
 
@@ -166,15 +164,12 @@ export function listUserCompletions(
   count: number,
 ): Match[] {
   const { packs, dictionary } = sources;
-  const entries = listWordTables(dictionary)
-    .flatMap(table => listPrefixWords(packs, table, query))
-    .filter(
+  const entries = listWordTables(dictionary).flatMap(table => {
+    const completions = listPrefixWords(packs, table, query).filter(
       ({ letterKey, word }) =>
         letterKey !== query.letterKey && hasTypedMarks(word.digitKey, query),
     );
-  return toUserMatches(
-    sources,
-    selectTopWords(entries, getSourceWeights(packs), count),
-    false,
-  );
+    return selectTopWords(completions, getSourceWeights(packs), count);
+  });
+  return toUserMatches(sources, entries, false);
 }

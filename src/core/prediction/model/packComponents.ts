@@ -33,6 +33,9 @@ import {
 /** The share of a pack's estimate that depends on the previous word. */
 const BIGRAM_WEIGHT = 0.9;
 
+/** Lower, because an empty field often gets a search term or a short reply. */
+const SENTENCE_START_WEIGHT = 0.6;
+
 /** How much likelier the language of the last commit is than each other language. */
 const CURRENT_LANGUAGE_ODDS = 5;
 
@@ -40,12 +43,13 @@ const CURRENT_LANGUAGE_ODDS = 5;
 const LANGUAGE_SWITCH_PROBABILITY = 0.05;
 
 /** A pack's rarer words of the same letter key are too improbable to be estimated. */
-const MAX_WORDS_PER_KEY = 8;
+const MAX_WORDS_PER_KEY = 6;
 
 interface PackContext {
   pack: LanguagePack;
   weights: SourceWeights;
   successors: Successors;
+  bigramWeight: number;
   languageProbability: number;
   /** The pack's share of the whole model. */
   share: number;
@@ -61,7 +65,7 @@ interface PreviousWordEvidence {
 }
 
 function estimateWord(
-  { pack, weights, successors, share, priorShare }: PackContext,
+  { pack, weights, successors, bigramWeight, share, priorShare }: PackContext,
   wordIndex: number,
   isExactMatch: boolean,
 ): WordEstimate {
@@ -70,7 +74,7 @@ function estimateWord(
   const bigram =
     getSuccessorProbability(pack, successors, wordIndex) ||
     successors.backoffProbability * unigram;
-  const probability = BIGRAM_WEIGHT * bigram + (1 - BIGRAM_WEIGHT) * unigram;
+  const probability = bigramWeight * bigram + (1 - bigramWeight) * unigram;
   return {
     match,
     probability: share * probability,
@@ -169,6 +173,8 @@ export function createPackComponents(
       pack,
       weights,
       successors,
+      bigramWeight:
+        previousWord === SENTENCE_START ? SENTENCE_START_WEIGHT : BIGRAM_WEIGHT,
       languageProbability,
       share: totalShare * languageProbability,
       priorShare: totalPriorShare / packs.length,

@@ -6,6 +6,8 @@ import type { LatticeState } from './lattice';
 /** The tries ignore marks, so this estimates how few of a prefix's words have one. */
 const MARK_COST = 3;
 
+const PRIORITIES_PER_COST = 1000;
+
 const MARK_DIGIT = Number(PUNCTUATION_DIGIT);
 
 /** A digit prefix in one trie. All lattice paths that spell it share this object. */
@@ -31,6 +33,8 @@ interface Step {
   parent: Hypothesis;
   edgeIndex: number;
   cost: number;
+  /** `cost` as an integer, which an interpreter compares without allocating. */
+  priority: number;
 }
 
 export type StepQueue = TinyQueue<Step>;
@@ -69,7 +73,12 @@ function queueStep(
   const { prefix, state, touchCost } = parent;
   if (edgeIndex < state.edges.length) {
     const cost = touchCost + state.edges[edgeIndex].cost + prefix.wordCost;
-    queue.push({ parent, edgeIndex, cost });
+    queue.push({
+      parent,
+      edgeIndex,
+      cost,
+      priority: Math.round(cost * PRIORITIES_PER_COST),
+    });
   }
 }
 
@@ -80,7 +89,7 @@ export function createStepQueue(
 ): StepQueue {
   const queue = new TinyQueue<Step>(
     [],
-    (first, second) => first.cost - second.cost,
+    (first, second) => first.priority - second.priority,
   );
   for (const root of lexicon) {
     const prefix = createPrefix('', root, -Math.log(root.bestProbability));
