@@ -7,6 +7,14 @@ type LocaleLoader = () => [
 
 /** Metro resolves only literal import paths, so each language is listed. */
 export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
+  ca: () => [
+    import('./locales/ca.json'),
+    import('@formatjs/intl-pluralrules/locale-data/ca.js'),
+  ],
+  da: () => [
+    import('./locales/da.json'),
+    import('@formatjs/intl-pluralrules/locale-data/da.js'),
+  ],
   de: () => [
     import('./locales/de.json'),
     import('@formatjs/intl-pluralrules/locale-data/de.js'),
@@ -14,6 +22,22 @@ export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
   en: () => [
     import('./locales/en.json'),
     import('@formatjs/intl-pluralrules/locale-data/en.js'),
+  ],
+  es: () => [
+    import('./locales/es.json'),
+    import('@formatjs/intl-pluralrules/locale-data/es.js'),
+  ],
+  fr: () => [
+    import('./locales/fr.json'),
+    import('@formatjs/intl-pluralrules/locale-data/fr.js'),
+  ],
+  fy: () => [
+    import('./locales/fy.json'),
+    import('@formatjs/intl-pluralrules/locale-data/fy.js'),
+  ],
+  it: () => [
+    import('./locales/it.json'),
+    import('@formatjs/intl-pluralrules/locale-data/it.js'),
   ],
   lt: () => [
     import('./locales/lt.json'),
@@ -23,8 +47,24 @@ export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
     import('./locales/nl.json'),
     import('@formatjs/intl-pluralrules/locale-data/nl.js'),
   ],
+  no: () => [
+    import('./locales/no.json'),
+    import('@formatjs/intl-pluralrules/locale-data/no.js'),
+  ],
   pl: () => [
     import('./locales/pl.json'),
     import('@formatjs/intl-pluralrules/locale-data/pl.js'),
+  ],
+  pt: () => [
+    import('./locales/pt.json'),
+    import('@formatjs/intl-pluralrules/locale-data/pt.js'),
+  ],
+  ro: () => [
+    import('./locales/ro.json'),
+    import('@formatjs/intl-pluralrules/locale-data/ro.js'),
+  ],
+  sv: () => [
+    import('./locales/sv.json'),
+    import('@formatjs/intl-pluralrules/locale-data/sv.js'),
   ],
 };
