@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { SAMPLE_ENDPOINTS } from '../dev/fakes/sampleEndpoints';
-import { tapKeys } from './support/keyboard';
+import { spellText, tapKeys } from './support/keyboard';
 import { removeWatchKeys } from './support/onlineControls';
 import { createPhoneApp } from './support/phoneApp';
 import { openPreview } from './support/preview';
@@ -43,7 +43,8 @@ test('translates with a service that was set up on the phone', async ({
     await page.getByRole('button', { name: 'Show keyboard' }).click();
     await tapKeys(page, ['translate']);
     await getControl(page, 'Search').click();
-    await tapKeys(page, ['4', '3', 'action']);
+    await spellText(page, 'ge');
+    await tapKeys(page, ['action']);
     await getControl(page, 'German').click();
     await getControl(page, 'Replace').click();
     await expect(hostText).toHaveText('Bis morgen');

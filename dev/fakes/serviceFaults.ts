@@ -1,6 +1,6 @@
 import type { OnlineErrorCode } from '../../src/core/online/onlineError';
 
-const ERROR_FAULTS = [
+export const ERROR_FAULTS = [
   'timeout',
   'unreachable',
   'rejectedKey',

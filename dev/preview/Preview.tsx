@@ -107,7 +107,10 @@ export function Preview({
           />
           <Button
             label="Reinstall phone app"
-            onClick={phoneInstallation.reinstallApp}
+            onClick={() => {
+              phoneRuntime?.companion.dispose();
+              phoneInstallation.reinstallApp();
+            }}
           />
         </Card>
         <FaultControls {...environment} />

@@ -6,20 +6,8 @@ import {
 } from '../../../e2e/support/onlineControls';
 import { pressControls, rotateCrown } from '../../../e2e/support/watchApp';
 import { REPLY_DELAY_MS } from '../../fakes/fakeOnlineServices';
+import { ERROR_FAULTS } from '../../fakes/serviceFaults';
 import type { Scene } from '../scene';
-
-const TRANSLATION_FAULTS = [
-  'noAnswer',
-  'timeout',
-  'unreachable',
-  'rejectedKey',
-  'quota',
-  'badRequest',
-  'serviceFailure',
-  'invalidReply',
-  'unsupportedLanguage',
-  'textTooLong',
-] as const;
 
 function waitForReply(page: Page): Promise<void> {
   return page.waitForTimeout(REPLY_DELAY_MS);
@@ -121,7 +109,7 @@ export const scenes: Scene[] = [
       await page.getByTestId('watch').getByRole('radio').first().waitFor();
       await captureScreen('translate-targets');
       await pressControls(page, 'common.search');
-      await spellText(page, 'spa');
+      await spellText(page, 'sp');
       await captureScreen('translate-search');
       await tapKeys(page, ['action']);
       await selectFirstTarget(page);
@@ -144,7 +132,7 @@ export const scenes: Scene[] = [
       await pressControls(page, 'translate.replace');
       await captureScreen('translate-text-changed');
       await pressControls(page, 'common.back');
-      for (const fault of TRANSLATION_FAULTS) {
+      for (const fault of ['noAnswer', ...ERROR_FAULTS] as const) {
         await selectServiceFault(page, fault);
         await tapKeys(page, ['translate']);
         await waitForReply(page);

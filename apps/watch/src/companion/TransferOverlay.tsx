@@ -22,7 +22,12 @@ export function TransferOverlay({
 
   return (
     <View style={styles.container}>
-      <View style={styles.container} aria-hidden={job !== null}>
+      {/* A flattened view would re-parent `children` whenever `aria-hidden` changes. */}
+      <View
+        collapsable={false}
+        style={styles.container}
+        aria-hidden={job !== null}
+      >
         {children}
       </View>
       {job && (

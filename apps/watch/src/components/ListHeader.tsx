@@ -16,23 +16,27 @@ export interface ListHeaderProps {
   /** Replaces the clock with a back button. */
   onBack?: () => void;
   backLabel?: string;
+  /** Replaces the clock and the back button. */
+  toolbar?: ReactElement;
 }
 
 export function ListHeader({
   title,
   onBack,
   backLabel,
+  toolbar,
 }: ListHeaderProps): ReactElement {
   const screen = useWatchScreen();
   const maxWidth = screen.width * TITLE_WIDTH_RATIOS[screen.shape];
   const hasTitle = title !== undefined;
   return (
     <View style={styles.header}>
-      {onBack ? (
-        <BackButton label={backLabel} onPress={onBack} />
-      ) : (
-        hasTitle && <Clock />
-      )}
+      {toolbar ??
+        (onBack ? (
+          <BackButton label={backLabel} onPress={onBack} />
+        ) : (
+          hasTitle && <Clock />
+        ))}
       {hasTitle && (
         <AppText
           role="heading"

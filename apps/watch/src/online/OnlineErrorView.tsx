@@ -27,7 +27,7 @@ export function OnlineErrorView({
 }: OnlineErrorViewProps): ReactElement {
   const { t } = useTranslation();
 
-  function getRecovery(): { message: string; action?: ButtonAction } {
+  function getRecovery(): { message?: string; action?: ButtonAction } {
     switch (errorCode) {
       case 'notSetUp':
       case 'rejectedKey':
@@ -38,7 +38,7 @@ export function OnlineErrorView({
           message: t('online.hints.maxLength', { max: MAX_TEXT_LENGTH }),
         };
       case 'unsupportedLanguage':
-        return { message: t('online.hints.unchanged'), action: languageAction };
+        return { action: languageAction };
       default:
         return {
           message: t('online.hints.unchanged'),

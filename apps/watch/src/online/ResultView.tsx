@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
 import { ScalingList } from '../components/ScalingList';
-import { useWatchScreen } from '../components/useWatchScreen';
-import { ToolbarChip, type ToolbarChipProps } from './ToolbarChip';
+import { Toolbar } from './Toolbar';
+import type { ToolbarChipProps } from './ToolbarChip';
 
 /** Text up to this length fits one line in the large size. */
 const MAX_LARGE_TEXT_LENGTH = 14;
@@ -30,19 +29,10 @@ export function ResultView({
   onBack,
   children,
 }: ResultViewProps): ReactElement {
-  const { t } = useTranslation();
-  const { shape } = useWatchScreen();
   const isShort = text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <ScalingList isCentered footer={children}>
-      <View style={[styles.toolbar, shape === 'round' && styles.roundToolbar]}>
-        <ToolbarChip
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBack}
-        />
-        <ToolbarChip {...toolbarAction} variant="tinted" />
-      </View>
+      <Toolbar action={toolbarAction} onBack={onBack} />
       <View aria-live="polite" style={styles.texts}>
         <AppText numberOfLines={1} style={styles.caption}>
           {caption}
@@ -56,13 +46,10 @@ export function ResultView({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
-  // Clears the rim.
-  roundToolbar: { marginTop: '6%', marginHorizontal: '15%' },
-  texts: { paddingVertical: spacing.xs / 2, paddingHorizontal: '3%' },
+  texts: { paddingBottom: spacing.xs / 2, paddingHorizontal: '3%' },
   caption: {
     ...watchTypography.secondary,
-    marginVertical: spacing.xs / 2,
+    marginBottom: spacing.xs / 2,
     color: darkColors.textSecondary,
     textAlign: 'center',
   },

@@ -64,7 +64,12 @@ const styles = StyleSheet.create({
     borderRadius: HEIGHT_DP / 2,
   },
   iconOnly: { flexGrow: 1, minWidth: 32, maxWidth: MIN_TOUCH_TARGET_SIZE },
-  withText: { flexShrink: 1, paddingLeft: 10, paddingRight: spacing.xs },
+  withText: {
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_TARGET_SIZE,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+  },
   text: {
     ...watchTypography.secondary,
     flexShrink: 1,

@@ -8,8 +8,8 @@ import {
 import type { LanguageNames } from '../../../../src/hooks/useLanguageNames';
 import { ChoiceRow } from '../components/ChoiceRow';
 import { Paragraph } from '../components/Paragraph';
-import { PillButton } from '../components/PillButton';
 import { ScalingList } from '../components/ScalingList';
+import { Toolbar } from '../online/Toolbar';
 import { useWatchSelector } from '../store/hooks';
 import { TargetSearch } from './TargetSearch';
 
@@ -71,15 +71,20 @@ export function TargetPicker({
   return (
     <ScalingList
       title={t('translate.target')}
+      toolbar={
+        <Toolbar
+          action={{
+            icon: 'magnify',
+            label: t('common.search'),
+            text: hasQuery ? query : undefined,
+            onPress: () => setIsTyping(true),
+          }}
+          onBack={hasQuery ? cancelSearch : onBack}
+        />
+      }
       items={matches}
       renderItem={renderLanguage}
-      onBack={hasQuery ? cancelSearch : onBack}
     >
-      <PillButton
-        icon="magnify"
-        label={hasQuery ? query : t('common.search')}
-        onPress={() => setIsTyping(true)}
-      />
       {hasRecents && (
         <Paragraph variant="heading">{t('translate.recent')}</Paragraph>
       )}

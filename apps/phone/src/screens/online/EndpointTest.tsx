@@ -57,16 +57,20 @@ export function EndpointTest({
   form,
 }: EndpointFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { subscribe, trigger, getValues } = form;
+  const { subscribe, trigger, clearErrors, getValues } = form;
   const [runCount, setRunCount] = useState(0);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: () => setRunCount(0),
+        callback: ({ name }) => {
+          setRunCount(0);
+          // Before a submit, the form does not revalidate an edited field.
+          clearErrors(name as keyof Endpoint);
+        },
       }),
-    [subscribe],
+    [subscribe, clearErrors],
   );
 
   async function startTest(): Promise<void> {

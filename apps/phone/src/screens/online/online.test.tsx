@@ -108,6 +108,17 @@ test('an edit clears the result of Test', async () => {
   expect(screen.queryByText('The service works')).toBeNull();
 });
 
+test('an edit clears the field error that Test found', async () => {
+  await renderPhoneApp();
+  await fillTranslationForm('translate.test');
+  await runTest();
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+
+  await typeOnPhone('Address', ENDPOINT.url);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('Delete removes the service from both devices', async () => {
   const { watch } = await renderPairedPhoneApp();
   await fillTranslationForm();
