@@ -33,7 +33,8 @@ export async function createI18n(source: UiLanguageSource): Promise<I18n> {
   const i18n = createInstance().use(resourcesToBackend(loadStrings));
   await i18n.init({
     lng: requestedLanguage,
-    fallbackLng: 'en',
+    // Every locale is complete, and a fallback would be loaded at each start.
+    fallbackLng: false,
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
     // Timers do not run while the React host is paused.

@@ -1,4 +1,5 @@
 import type { ResourceKey } from 'i18next';
+import type { LanguageCode } from '../core/languages/languageCodes';
 
 type LocaleLoader = () => [
   strings: Promise<{ default: ResourceKey }>,
@@ -6,10 +7,14 @@ type LocaleLoader = () => [
 ];
 
 /** Metro resolves only literal import paths, so each language is listed. */
-export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
+export const LOCALE_LOADERS: Record<LanguageCode, LocaleLoader> = {
   ca: () => [
     import('./locales/ca.json'),
     import('@formatjs/intl-pluralrules/locale-data/ca.js'),
+  ],
+  cs: () => [
+    import('./locales/cs.json'),
+    import('@formatjs/intl-pluralrules/locale-data/cs.js'),
   ],
   da: () => [
     import('./locales/da.json'),
@@ -43,6 +48,10 @@ export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
     import('./locales/lt.json'),
     import('@formatjs/intl-pluralrules/locale-data/lt.js'),
   ],
+  lv: () => [
+    import('./locales/lv.json'),
+    import('@formatjs/intl-pluralrules/locale-data/lv.js'),
+  ],
   nl: () => [
     import('./locales/nl.json'),
     import('@formatjs/intl-pluralrules/locale-data/nl.js'),
@@ -63,8 +72,20 @@ export const LOCALE_LOADERS: Record<string, LocaleLoader> = {
     import('./locales/ro.json'),
     import('@formatjs/intl-pluralrules/locale-data/ro.js'),
   ],
+  sk: () => [
+    import('./locales/sk.json'),
+    import('@formatjs/intl-pluralrules/locale-data/sk.js'),
+  ],
+  sl: () => [
+    import('./locales/sl.json'),
+    import('@formatjs/intl-pluralrules/locale-data/sl.js'),
+  ],
   sv: () => [
     import('./locales/sv.json'),
     import('@formatjs/intl-pluralrules/locale-data/sv.js'),
+  ],
+  tr: () => [
+    import('./locales/tr.json'),
+    import('@formatjs/intl-pluralrules/locale-data/tr.js'),
   ],
 };
