@@ -1,24 +1,42 @@
-import englishHelp from '../../../assets/help/en.json';
+import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
+import { readAssetFromDisk } from '../../../dev/fakes/readAssetFromDisk';
+import { LANGUAGE_CODES } from '../languages/languageCodes';
+import { DEFAULT_PREFERENCES } from '../settings/preferences';
+import { HELP_SECTIONS } from './helpTopics';
 import { loadHelp } from './loadHelp';
 
-function createAssets(germanHelp: object) {
-  return {
-    readAssetText: async (path: string) =>
-      JSON.stringify(path === 'help/de.json' ? germanHelp : englishHelp),
-  };
-}
+const TOPIC_IDS = HELP_SECTIONS.flatMap(section => section.topicIds);
 
-test('loads the file of the requested language', async () => {
-  const germanHelp = {
-    ...englishHelp,
-    sections: { ...englishHelp.sections, typing: 'Schreiben' },
-  };
+/** Preferences that the article of their feature describes. */
+const TOPIC_ID_BY_PREFERENCE = {
+  uiLanguage: 'interfaceLanguage',
+  defaultMode: 'modes',
+  multitapTimeoutMs: 'multitapTimeout',
+  translateTarget: 'translation',
+};
 
-  expect(await loadHelp(createAssets(germanHelp), 'de')).toEqual(germanHelp);
-});
+const { fileStorage } = createFakeDevice('Watch', {
+  readAsset: readAssetFromDisk,
+}).services;
 
-test('falls back to English if a translation lacks a topic', async () => {
-  const germanHelp = { ...englishHelp, articles: {} };
+test.each(LANGUAGE_CODES)(
+  'the %s help describes every topic',
+  async languageCode => {
+    const { articles } = await loadHelp(fileStorage, languageCode);
 
-  expect(await loadHelp(createAssets(germanHelp), 'de')).toEqual(englishHelp);
-});
+    const describedTopicIds = TOPIC_IDS.filter(
+      id => articles[id].title && articles[id].paragraphs[0],
+    );
+
+    expect(describedTopicIds).toEqual(TOPIC_IDS);
+  },
+);
+
+test.each(Object.keys(DEFAULT_PREFERENCES))(
+  'the preference %s has a topic',
+  preference => {
+    expect(TOPIC_IDS).toContain(
+      TOPIC_ID_BY_PREFERENCE[preference] ?? preference,
+    );
+  },
+);

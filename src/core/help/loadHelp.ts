@@ -16,18 +16,10 @@ const helpSchema = z.object({
 
 export type Help = z.infer<typeof helpSchema>;
 
-async function readHelp(
+export async function loadHelp(
   assets: AssetReader,
   languageCode: LanguageCode,
 ): Promise<Help> {
   const json = await assets.readAssetText(`help/${languageCode}.json`);
   return helpSchema.parse(JSON.parse(json));
-}
-
-/** Falls back to English if the file of `languageCode` is missing or lacks a topic. */
-export function loadHelp(
-  assets: AssetReader,
-  languageCode: LanguageCode,
-): Promise<Help> {
-  return readHelp(assets, languageCode).catch(() => readHelp(assets, 'en'));
 }
