@@ -3,7 +3,7 @@ import type {
   KeywordEntry,
   KeywordFile,
 } from '../../src/core/emoji/emojiFiles';
-import { toSearchTerms } from '../../src/core/emoji/searchTerms';
+import { toSearchTerms } from '../../src/core/common/searchTerms';
 import type { LanguageCode } from '../../src/core/languages/languageCodes';
 import { readJsonFile } from './readJsonFile';
 

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
-import { toSearchTerms } from '../emoji/searchTerms';
+import { toSearchTerms } from '../common/searchTerms';
 import { compareStrings } from '../packs/compareStrings';
 import type { Alias } from './aliases';
 import type { UserWord } from './userWords';

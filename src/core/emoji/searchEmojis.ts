@@ -1,5 +1,5 @@
+import { toSearchTerms } from '../common/searchTerms';
 import type { Emoji, SearchText } from './emojiCatalog';
-import { toSearchTerms } from './searchTerms';
 
 const MAX_RESULT_COUNT = 40;
 

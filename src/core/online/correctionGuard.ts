@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { toSearchTerms } from '../emoji/searchTerms';
+import { toSearchTerms } from '../common/searchTerms';
 import numberWords from './numberWords.json';
 
 /** Counts the words on both sides of one split or join. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toSearchTerms } from '../../../../../src/core/emoji/searchTerms';
+import { toSearchTerms } from '../../../../../src/core/common/searchTerms';
 import {
   useLanguageList,
   type LanguageListItem,
