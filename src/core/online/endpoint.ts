@@ -11,7 +11,7 @@ export interface Endpoint {
   model: string;
 }
 
-export type EndpointErrorCode =
+type EndpointErrorCode =
   | 'invalidUrl'
   | 'urlHasQuery'
   | 'invalidKey'
