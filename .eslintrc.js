@@ -61,10 +61,8 @@ module.exports = {
   ignorePatterns: ['build/', '/android/', '!.*.js'],
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx'],
       excludedFiles: [...TEST_FILES, 'test/**', 'e2e/**'],
-      parser: '@typescript-eslint/parser',
-      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/explicit-function-return-type': [
