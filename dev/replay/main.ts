@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { runCommand } from '../benchmarks/support/runCommand';
 import { replayLines } from './replayLines';
 
 async function replayFile(filePath: string | undefined): Promise<void> {
@@ -14,13 +15,4 @@ async function replayFile(filePath: string | undefined): Promise<void> {
   await replayLines(jsonLines, console.log);
 }
 
-/** redux-persist cannot stop its write timers, which would keep the process running. */
-function exitAfterOutput(exitCode: number): void {
-  process.stdout.write('', () => process.exit(exitCode));
-}
-
-replayFile(process.argv[2]).then(
-  () => exitAfterOutput(0),
-  (error: Error) =>
-    process.stderr.write(`${error.message}\n`, () => exitAfterOutput(1)),
-);
+runCommand(() => replayFile(process.argv[2]));

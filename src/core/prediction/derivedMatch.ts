@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
+import type { LanguagePack } from '../packs/languagePack';
 import type { PredictionSources } from './predictionSources';
 import {
   computeScore,
@@ -5,6 +7,31 @@ import {
   ZIPF_LIMIT,
   type Match,
 } from './ranking';
+
+// Packs list the frequent words with an affix, so any other is rare.
+const MIN_AFFIXED_ZIPF = 0.5;
+const AFFIXED_ZIPF_FACTOR = 0.35;
+
+/** Keeps affixes on the same keys, such as l' and j', in the language's order. */
+const AFFIX_ORDER_ZIPF_STEP = 0.01;
+
+const getSinglePackList = memoizeByIdentity((pack: LanguagePack) => [pack]);
+
+/** Leaves one language, with Personal and the aliases. */
+export function restrictToPack(
+  { dictionary }: PredictionSources,
+  pack: LanguagePack,
+): PredictionSources {
+  return { packs: getSinglePackList(pack), dictionary };
+}
+
+export function estimateAffixedZipf(word: Match, affixIndex: number): number {
+  return (
+    MIN_AFFIXED_ZIPF +
+    AFFIXED_ZIPF_FACTOR * word.zipf -
+    AFFIX_ORDER_ZIPF_STEP * affixIndex
+  );
+}
 
 /** Completes a word that was built from parts, and that no dictionary holds. */
 export function createDerivedMatch(

@@ -36,14 +36,14 @@ export function hasTypedMarks(
   return matchedLength === digits.length;
 }
 
-/** An elision such as "c'" is no word by itself, so without key 1 it must not compete with "a". */
+/** An elision such as "c'" is no word by itself, so without key 1 it is only a completion. */
 export function isUntypedElision(
   { text, source, digitKey }: WordKey,
-  { digits }: DigitQuery,
+  { hasMarks }: DigitQuery,
 ): boolean {
   return (
+    !hasMarks &&
     digitKey.endsWith(PUNCTUATION_DIGIT) &&
-    digitKey !== digits &&
     isLanguageCode(source) &&
     getLanguage(source).elisions.includes(text)
   );

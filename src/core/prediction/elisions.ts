@@ -6,19 +6,14 @@ import {
 } from '../languages/digitKey';
 import { getLanguage } from '../languages/languages';
 import type { LanguagePack } from '../packs/languagePack';
-import { createDerivedMatch } from './derivedMatch';
+import {
+  createDerivedMatch,
+  estimateAffixedZipf,
+  restrictToPack,
+} from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
 import type { Match } from './ranking';
 import { findExactMatches, findStoredMatches } from './storedMatches';
-
-/** Packs list the frequent combinations, so any other is much rarer than its word. */
-const ELISION_ZIPF_PENALTY = 2;
-
-/** Keeps elisions on the same keys, such as l' and j', in the language's order. */
-const ELISION_ORDER_ZIPF_STEP = 0.02;
-
-/** Stands in for the frequency of a word that only the user dictionary has. */
-const MIN_WORD_ZIPF = 2.5;
 
 const VOWEL_SOUND_PATTERN = /^[aeiouyhàâäæèéêëìíîïòóôöœùúûü]/i;
 
@@ -27,19 +22,17 @@ interface ElisionGroup {
   texts: string[];
   digitKey: string;
   letterKey: string;
-  /** Only the pack of that language. */
-  packs: readonly [LanguagePack];
+  pack: LanguagePack;
 }
 
 function groupElisions(pack: LanguagePack): ElisionGroup[] {
-  const packs = [pack] as const;
   const { elisions } = getLanguage(pack.languageCode);
   const digitKeys = new Set(elisions.map(text => computeDigitKey(text)));
   return [...digitKeys].map(digitKey => ({
     texts: elisions.filter(text => computeDigitKey(text) === digitKey),
     digitKey,
     letterKey: toLetterKey(digitKey),
-    packs,
+    pack,
   }));
 }
 
@@ -49,7 +42,7 @@ const listElisionGroups = memoizeByIdentity((packs: readonly LanguagePack[]) =>
 
 function combineWithWords(
   sources: PredictionSources,
-  { texts, digitKey, packs }: ElisionGroup,
+  { texts, digitKey, pack }: ElisionGroup,
   words: readonly Match[],
 ): Match[] {
   return words
@@ -60,13 +53,10 @@ function combineWithWords(
       texts.map((text, index) =>
         createDerivedMatch(sources, {
           text: text + word.text,
-          source: packs[0].languageCode,
+          source: pack.languageCode,
           digitKey: digitKey + word.digitKey,
           isExactMatch: word.isExactMatch,
-          zipf:
-            Math.max(word.zipf, MIN_WORD_ZIPF) -
-            ELISION_ZIPF_PENALTY -
-            index * ELISION_ORDER_ZIPF_STEP,
+          zipf: estimateAffixedZipf(word, index),
           isOffensive: word.isOffensive,
         }),
       ),
@@ -86,7 +76,7 @@ function findElidedMatches(
     )
     .flatMap(group => {
       const wordDigits = digits.slice(group[typedKey].length);
-      const words = findWords({ ...sources, packs: group.packs }, wordDigits);
+      const words = findWords(restrictToPack(sources, group.pack), wordDigits);
       return combineWithWords(sources, group, words);
     });
 }

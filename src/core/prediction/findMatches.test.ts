@@ -126,8 +126,8 @@ describe('elisions', () => {
     expect(findTexts('3126685', [french], { words })).toEqual(["d'Anouk"]);
   });
 
-  test('are no words by themselves', () => {
-    expect(findTexts('5', [french])).toEqual(['k', "j'ai"]);
+  test('rank as completions while their apostrophe is not typed', () => {
+    expect(findTexts('5', [french])).toEqual(['k', "l'", "j'ai"]);
   });
 
   test('do not precede a consonant', () => {

@@ -23,37 +23,37 @@ interface Lookup {
   sources: PredictionSources;
   query: DigitQuery;
   prefixes: readonly PackPrefix[];
+  /** The words of the query's letter key, unfiltered, in ranking order. */
+  keyMatches: readonly Match[];
   /** Accepts each text once, so it must see the matches in ranking order. */
   isAccepted: (match: Match) => boolean;
 }
 
 function startLookup(sources: PredictionSources, digits: string): Lookup {
   const query = createDigitQuery(digits);
+  const prefixes = findPackPrefixes(sources, query);
   const isOffered = createMatchFilter(sources);
   return {
     sources,
     query,
-    prefixes: findPackPrefixes(sources, query),
+    prefixes,
+    keyMatches: listExactUserMatches(sources, query)
+      .concat(listExactPackMatches(sources, prefixes))
+      .sort(compareMatches),
     isAccepted: query.hasMarks
       ? match => hasTypedMarks(match.digitKey, query) && isOffered(match)
       : isOffered,
   };
 }
 
-function rankExactMatches({
-  sources,
-  query,
-  prefixes,
-  isAccepted,
-}: Lookup): Match[] {
-  return listExactUserMatches(sources, query)
-    .concat(listExactPackMatches(sources, prefixes))
-    .sort(compareMatches)
-    .filter(match => !isUntypedElision(match, query) && isAccepted(match));
+function rankExactMatches({ query, keyMatches, isAccepted }: Lookup): Match[] {
+  return keyMatches.filter(
+    match => !isUntypedElision(match, query) && isAccepted(match),
+  );
 }
 
 function rankCompletions(
-  { sources, query, prefixes, isAccepted }: Lookup,
+  { sources, query, prefixes, keyMatches, isAccepted }: Lookup,
   count: number,
 ): Match[] {
   const packCompletions = listPackCompletions(
@@ -63,12 +63,15 @@ function rankCompletions(
     count,
     isAccepted,
   );
-  const userCompletions = listUserCompletions(sources, query, count);
-  const completions = userCompletions
+  const otherCompletions = keyMatches
+    .filter(match => isUntypedElision(match, query))
+    .map((match): Match => ({ ...match, isExactMatch: false }))
+    .concat(listUserCompletions(sources, query, count));
+  const completions = otherCompletions
     .concat(packCompletions)
     .sort(compareMatches);
-  // A learned word is in both lists.
-  return userCompletions.length === 0
+  // Only `packCompletions` is filtered so far, and a learned word is in both lists.
+  return otherCompletions.length === 0
     ? completions
     : completions.filter(createMatchFilter(sources)).slice(0, count);
 }

@@ -1,6 +1,6 @@
 import type { DigitKeyId } from './gesture';
 import type { Point } from './keyboardLayout';
-import type { TimedPoint } from './touchSample';
+import { interpolatePoint, type TimedPoint } from './touchSample';
 
 export const MIN_DWELL_MS = 40;
 const INTERPOLATION_STEP_DP = 1;
@@ -17,18 +17,6 @@ export interface DwellTracker {
 
 export function computeDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
-}
-
-function interpolatePoint(
-  start: TimedPoint,
-  end: TimedPoint,
-  fraction: number,
-): TimedPoint {
-  return {
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-    timeMs: start.timeMs + (end.timeMs - start.timeMs) * fraction,
-  };
 }
 
 export function createDwellTracker(

@@ -10,3 +10,15 @@ export interface TouchSample extends TimedPoint {
   phase: 'down' | 'move' | 'up' | 'cancel';
   pointerId: number;
 }
+
+export function interpolatePoint(
+  start: TimedPoint,
+  end: TimedPoint,
+  fraction: number,
+): TimedPoint {
+  return {
+    x: start.x + (end.x - start.x) * fraction,
+    y: start.y + (end.y - start.y) * fraction,
+    timeMs: start.timeMs + (end.timeMs - start.timeMs) * fraction,
+  };
+}

@@ -89,4 +89,15 @@ describe('an alias', () => {
       dictionaryText: null,
     });
   });
+
+  test('is marked in the strip when it is also a frequent word', async () => {
+    const keyboard = await createTestKeyboard({ aliases: { good: 'great' } });
+
+    keyboard.type('4663');
+
+    expect(keyboard.getSnapshot().strip.items[0]).toMatchObject({
+      kind: 'alias',
+      text: 'good',
+    });
+  });
 });

@@ -1,3 +1,4 @@
+import { findAlias } from '../../dictionary/aliases';
 import type { Strip, StripItem } from '../keyboardSnapshot';
 import { isSentenceStart, isWordCharacter } from '../textBoundaries';
 import { getTextAfter, hasSelection } from './editing';
@@ -21,8 +22,13 @@ function createCharacterItem(text: string): StripItem {
   return { kind: 'character', text, dictionaryText: null };
 }
 
-function createWordItem({ text, candidate }: WordOption): StripItem {
-  return candidate?.source === 'alias'
+/** A trigger that is also a dictionary word expands too, so it is marked whatever its source. */
+function createWordItem(
+  { environment }: InputState,
+  { text, candidate }: WordOption,
+): StripItem {
+  const { aliases } = environment.dictionary;
+  return aliases.length > 0 && findAlias(aliases, text)
     ? { kind: 'alias', text, dictionaryText: null }
     : { kind: 'word', text, dictionaryText: candidate?.text ?? null };
 }
@@ -33,7 +39,7 @@ function createWordStrip(
   highlightedIndex: number | null,
 ): Strip {
   return {
-    items: options.map(createWordItem),
+    items: options.map(option => createWordItem(state, option)),
     highlightedIndex: options.length > 0 ? highlightedIndex : null,
     trailingChip: state.policy.allowsLearning ? 'addWord' : null,
   };

@@ -28,7 +28,7 @@ import {
 /** Stands in for the pack probability of a word that the user defined. */
 const USER_DEFINED_PROBABILITY = 1e-5;
 
-export interface UserContext {
+interface UserContext {
   sources: PredictionSources;
   /** The words that the user typed after the previous word. */
   bigrams: Group<Bigram>;
@@ -106,6 +106,7 @@ class TableLexiconNode extends LexiconNode {
     const { context, table } = this;
     const bucketKey = prefix.slice(0, WORD_BUCKET_KEY_LENGTH);
     const group = getGroup(table, { bucketKey, groupKey: prefix });
+    // A one-digit prefix spans several buckets, so it keeps the table's bound.
     let { maxUsageCount } = this;
     if (prefix.length === WORD_BUCKET_KEY_LENGTH) {
       maxUsageCount = countBucketUsage(getBucket(table, bucketKey)).max;

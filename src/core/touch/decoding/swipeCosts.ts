@@ -47,10 +47,11 @@ function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
   for (let end = start + 1; end < path.length; end++) {
     pathLength += measureDistance(path[end - 1], path[end]);
     // A pause within one point of either end belongs to that key.
-    if (end - 2 >= start + 2) {
+    const pauseIndex = end - 2;
+    if (pauseIndex > start + 1) {
       pauseCost += Math.min(
         MAX_PAUSE_COST,
-        SLOWDOWN_WEIGHT * path[end - 2].slowdown,
+        SLOWDOWN_WEIGHT * path[pauseIndex].slowdown,
       );
     }
     const detour = pathLength - measureDistance(path[start], path[end]);

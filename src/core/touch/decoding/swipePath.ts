@@ -1,4 +1,5 @@
 import type { GridPoint, SwipeSample } from '../touchDecoder';
+import { interpolatePoint } from '../touchSample';
 
 /** The spacing of path points, in key units. */
 const POINT_SPACING = 0.16;
@@ -42,22 +43,13 @@ export function measureDistance(first: GridPoint, second: GridPoint): number {
   return Math.sqrt(x * x + y * y);
 }
 
-function interpolate(
-  from: SwipeSample,
-  to: SwipeSample,
-  fraction: number,
-): SwipeSample {
-  return {
-    x: from.x + (to.x - from.x) * fraction,
-    y: from.y + (to.y - from.y) * fraction,
-    timeMs: from.timeMs + (to.timeMs - from.timeMs) * fraction,
-  };
-}
-
-/** Spaces points evenly, apart from reversals, which removes the sample rate and the jitter of a resting finger. */
+/**
+ * Spaces points evenly, which removes the sample rate and the jitter of a
+ * resting finger. The tip of a reversal is kept, since it marks a key.
+ */
 function resample(samples: readonly SwipeSample[]): SwipeSample[] {
-  const points = [samples[0]];
   let point = samples[0];
+  const points = [point];
   for (
     let index = 1;
     index < samples.length && points.length < MAX_POINT_COUNT;
@@ -80,7 +72,7 @@ function resample(samples: readonly SwipeSample[]): SwipeSample[] {
       const fraction =
         (POINT_SPACING - fromDistance) /
         (measureDistance(point, to) - fromDistance);
-      point = interpolate(from, to, fraction);
+      point = interpolatePoint(from, to, fraction);
       points.push(point);
       from = point;
     }
