@@ -84,6 +84,20 @@ test('breaks a tie by the latest use, then by text', () => {
   expect(listTexts(candidates).slice(0, 3)).toEqual(['iood', 'imod', 'inod']);
 });
 
+test('completes the latest of a thousand imported words first', () => {
+  const words = Array.from({ length: 1000 }, (_, index) =>
+    createWord(`item${index}x`, {
+      source: 'personal',
+      isUserAdded: true,
+      lastUsedAt: index,
+    }),
+  );
+
+  const candidates = findCandidates('4', [english], { words });
+
+  expect(listTexts(candidates)).toEqual(listTexts(words.slice(-20).reverse()));
+});
+
 test('gives an alias trigger a base frequency of 0.5', () => {
   const candidates = findCandidates('93', [english], { triggers: ['xd'] });
 

@@ -55,7 +55,9 @@ export function computeScore(
   return frequency * (weights[source] ?? 0) + bonus;
 }
 
-export function compareMatches(first: Match, second: Match): number {
+type RankingKey = Pick<Match, 'isExactMatch' | 'score' | 'lastUsedAt' | 'text'>;
+
+export function compareMatches(first: RankingKey, second: RankingKey): number {
   if (first.isExactMatch !== second.isExactMatch) {
     return first.isExactMatch ? -1 : 1;
   }

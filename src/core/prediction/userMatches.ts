@@ -18,8 +18,8 @@ import {
   getSourceWeights,
   ZIPF_LIMIT,
   type Match,
-  type SourceWeights,
 } from './ranking';
+import { selectTopWords } from './selectTopWords';
 import {
   getGroupWords,
   indexGroup,
@@ -51,28 +51,6 @@ function createExactMatch(packs: readonly LanguagePack[], word: Word): Match {
     usageCount: frequency,
     lastUsedAt,
   };
-}
-
-/**
- * Drops the words that cannot be among the best `count` even with the highest base
- * frequency, which spares looking each of them up in its pack.
- */
-function selectTopWords(
-  entries: readonly IndexedWord[],
-  weights: SourceWeights,
-  count: number,
-): readonly IndexedWord[] {
-  if (entries.length <= count) {
-    return entries;
-  }
-  const minScores = entries.map(({ word }) =>
-    computeScore(word.frequency, word.source, weights),
-  );
-  const threshold = new Float64Array(minScores).sort()[entries.length - count];
-  return entries.filter(
-    ({ word }, index) =>
-      minScores[index] + (weights[word.source] ?? 0) > threshold,
-  );
 }
 
 const listBucketWords = memoizeByIdentity((bucket: Bucket<Word>) =>

@@ -1,6 +1,10 @@
 import type { DigitKeyId } from './gesture';
 import type { Point } from './keyboardLayout';
-import { interpolatePoint, type TimedPoint } from './touchSample';
+import {
+  computeDistance,
+  interpolatePoint,
+  type TimedPoint,
+} from './touchSample';
 
 export const MIN_DWELL_MS = 40;
 const INTERPOLATION_STEP_DP = 1;
@@ -13,10 +17,6 @@ export interface DwellTracker {
   getHeldDigits(): string;
   /** Returns the held keys and the last key. */
   getFinalDigits(): string;
-}
-
-export function computeDistance(first: Point, second: Point): number {
-  return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
 export function createDwellTracker(

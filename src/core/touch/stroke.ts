@@ -1,5 +1,5 @@
 import type { InputMode } from '../settings/preferences';
-import { computeDistance, createDwellTracker } from './dwellTracker';
+import { createDwellTracker } from './dwellTracker';
 import { isDigitKey, type Gesture } from './gesture';
 import {
   findNearestDigitKey,
@@ -12,7 +12,7 @@ import {
   type KeyId,
   type Point,
 } from './keyboardLayout';
-import type { TimedPoint } from './touchSample';
+import { computeDistance, type TimedPoint } from './touchSample';
 
 const MAX_TAP_DISTANCE_DP = 12;
 const MAX_TRAIL_POINT_COUNT = 24;

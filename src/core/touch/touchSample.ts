@@ -22,3 +22,9 @@ export function interpolatePoint(
     timeMs: start.timeMs + (end.timeMs - start.timeMs) * fraction,
   };
 }
+
+export function computeDistance(first: Point, second: Point): number {
+  const x = second.x - first.x;
+  const y = second.y - first.y;
+  return Math.sqrt(x * x + y * y);
+}

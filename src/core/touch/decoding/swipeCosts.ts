@@ -1,10 +1,11 @@
+import { computeDistance } from '../touchSample';
 import {
   computeKeyCost,
   findNearestDigit,
   getKeyCenter,
   GRID_DIGITS,
 } from './keyCost';
-import { measureDistance, type PathPoint } from './swipePath';
+import type { PathPoint } from './swipePath';
 
 /** Prices a key that the finger passed faster than it passes most keys. */
 const SPEED_EXCESS_WEIGHT = 2.5;
@@ -45,7 +46,7 @@ function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
   let pathLength = 0;
   let pauseCost = 0;
   for (let end = start + 1; end < path.length; end++) {
-    pathLength += measureDistance(path[end - 1], path[end]);
+    pathLength += computeDistance(path[end - 1], path[end]);
     // A pause within one point of either end belongs to that key.
     const pauseIndex = end - 2;
     if (pauseIndex > start + 1) {
@@ -54,7 +55,7 @@ function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
         SLOWDOWN_WEIGHT * path[pauseIndex].slowdown,
       );
     }
-    const detour = pathLength - measureDistance(path[start], path[end]);
+    const detour = pathLength - computeDistance(path[start], path[end]);
     const cost = DETOUR_WEIGHT * detour + pauseCost;
     if (cost > MAX_SEGMENT_COST) {
       break;

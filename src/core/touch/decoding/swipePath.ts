@@ -1,5 +1,5 @@
 import type { GridPoint, SwipeSample } from '../touchDecoder';
-import { interpolatePoint } from '../touchSample';
+import { computeDistance, interpolatePoint } from '../touchSample';
 
 /** The spacing of path points, in key units. */
 const POINT_SPACING = 0.16;
@@ -37,12 +37,6 @@ export interface PathPoint extends GridPoint {
   speedExcess: number;
 }
 
-export function measureDistance(first: GridPoint, second: GridPoint): number {
-  const x = second.x - first.x;
-  const y = second.y - first.y;
-  return Math.sqrt(x * x + y * y);
-}
-
 /**
  * Spaces points evenly, which removes the sample rate and the jitter of a
  * resting finger. The tip of a reversal is kept, since it marks a key.
@@ -58,20 +52,20 @@ function resample(samples: readonly SwipeSample[]): SwipeSample[] {
     const to = samples[index];
     let from = samples[index - 1];
     const isReversal =
-      measureDistance(point, from) >
-      Math.max(JITTER_DISTANCE, measureDistance(point, to));
+      computeDistance(point, from) >
+      Math.max(JITTER_DISTANCE, computeDistance(point, to));
     if (isReversal) {
       point = from;
       points.push(point);
     }
     while (
-      measureDistance(point, to) > POINT_SPACING &&
+      computeDistance(point, to) > POINT_SPACING &&
       points.length < MAX_POINT_COUNT
     ) {
-      const fromDistance = measureDistance(point, from);
+      const fromDistance = computeDistance(point, from);
       const fraction =
         (POINT_SPACING - fromDistance) /
-        (measureDistance(point, to) - fromDistance);
+        (computeDistance(point, to) - fromDistance);
       point = interpolatePoint(from, to, fraction);
       points.push(point);
       from = point;
@@ -87,7 +81,7 @@ function measureLogDurations(points: readonly SwipeSample[]): number[] {
     const next = points[index + 1] ?? point;
     const durationMs = Math.max(MIN_DURATION_MS, next.timeMs - previous.timeMs);
     const distance =
-      measureDistance(previous, point) + measureDistance(point, next);
+      computeDistance(previous, point) + computeDistance(point, next);
     return Math.log(durationMs / Math.max(POINT_SPACING, distance));
   });
 }
