@@ -37,6 +37,8 @@ export interface Language {
   capitalizedDigraphs: string[];
   /** Prefixes that combine with any word, such as French "l'". */
   elisions: string[];
+  /** Endings that start with a mark and combine with any word, such as English "'s". Most frequent first. */
+  enclitics: string[];
   /** Linking elements of closed compounds. Empty if the language has no such compounds. */
   compoundLinks: string[];
 }
