@@ -139,6 +139,33 @@ describe('elisions', () => {
   });
 });
 
+describe('enclitics', () => {
+  const french = createPack({ mange: 5 }, { languageCode: 'fr' });
+
+  test.each(["foot's", 'mange-t-il'])('combine into %s', text => {
+    expect(findTexts(computeDigitKey(text), [english, french])).toEqual([text]);
+  });
+
+  test('combine with a personal word', () => {
+    const words = [
+      createWord('Zoé', { source: 'personal', isUserAdded: true }),
+    ];
+
+    expect(findTexts('96317', [english], { words })).toEqual(["Zoé's"]);
+  });
+
+  test('are completed after their first letter', () => {
+    expect(findTexts('366815', [english])).toEqual(["foot'll"]);
+  });
+
+  test.each([
+    ['without key 1', '36687'],
+    ['for key 1 alone', '36681'],
+  ])('are not offered %s', (_, digits) => {
+    expect(findTexts(digits, [english])).toEqual([]);
+  });
+});
+
 describe('compounds', () => {
   const german = createPack(
     {

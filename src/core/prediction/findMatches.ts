@@ -1,5 +1,6 @@
 import { findCompoundMatches } from './compounds';
 import { findImpliedElisions, findTypedElisions } from './elisions';
+import { findEncliticMatches } from './enclitics';
 import type { PredictionSources } from './predictionSources';
 import { rankMatches, type Match } from './ranking';
 import { findStoredMatches } from './storedMatches';
@@ -28,7 +29,9 @@ export function findMatches(
   const matches = mergeMatches(
     sources,
     findStoredMatches(sources, digits),
-    findTypedElisions(sources, digits),
+    findTypedElisions(sources, digits).concat(
+      findEncliticMatches(sources, digits),
+    ),
   );
   if (matches[0]?.isExactMatch) {
     return matches;
