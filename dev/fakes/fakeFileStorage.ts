@@ -62,6 +62,12 @@ export function createFakeFileStorage(
     writeText: async (path, text) =>
       writeBytes(path, new TextEncoder().encode(text)),
     getFileSize: async path => files.get(path)?.length ?? null,
+    async listDirectory(path) {
+      const names = listFiles(path).map(
+        filePath => filePath.slice(path.length + 1).split('/')[0],
+      );
+      return [...new Set(names)];
+    },
     async computeSha256(path) {
       return hex.encode(sha256(getBytes(path)));
     },

@@ -33,6 +33,7 @@ export const nativeFileSystem = registerNativeModule('ReactNativeFs', {
   moveFile: async (source, destination) => fs.renameSync(source, destination),
   read: async (path, length, offset) =>
     fs.readFileSync(path).toString('base64', offset, offset + length),
+  readDir: async path => fs.readdirSync(path).map(name => ({ name })),
   stat: async path => ({ size: fs.statSync(path).size }),
   unlink: async path => fs.rmSync(path, { recursive: true }),
 });

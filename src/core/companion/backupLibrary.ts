@@ -10,6 +10,7 @@ import type { BackupFile } from './phoneCompanion';
 import { createStoredList } from './storedList';
 
 const BACKUP_DIRECTORY = 'backups';
+const MS_PER_MINUTE = 60_000;
 
 const backupFileSchema = z.object({
   id: fileIdSchema,
@@ -31,59 +32,84 @@ export interface BackupLibrary {
   deleteBackup(backupId: string): Promise<void>;
 }
 
-export function createBackupLibrary(services: StorageServices): BackupLibrary {
+/** The share sheet shows this name, which has the local date. */
+function formatFileName(createdAt: number): string {
+  const offsetMs = new Date(createdAt).getTimezoneOffset() * MS_PER_MINUTE;
+  const [date] = new Date(createdAt - offsetMs).toISOString().split('T');
+  return `nonet-backup-${date}.zip`;
+}
+
+async function readBackupFile(
+  services: StorageServices,
+  path: string,
+): Promise<BackupFile> {
+  const { createdAt, watchName, words, aliases } = await readBackupArchive(
+    services,
+    path,
+  );
+  const checksum = await services.fileStorage.computeSha256(path);
+  return {
+    id: checksum.slice(0, FILE_ID_LENGTH),
+    createdAt,
+    watchName,
+    wordCount: countUserWords(words),
+    aliasCount: aliases.length,
+    path,
+  };
+}
+
+/** The stored list is only an index: an archive that is missing from it is added again. */
+export async function openBackupLibrary(
+  services: StorageServices,
+): Promise<BackupLibrary> {
   const { fileStorage, keyValueStorage } = services;
-  const storedBackups = createStoredList(
+  const backups = createStoredList(
     keyValueStorage,
     'companion:backups',
     backupFileSchema,
   );
-  const backups = createObservable(storedBackups.readEntries());
 
   function findBackup(backupId: string): BackupFile | undefined {
     return backups.getValue().find(({ id }) => id === backupId);
   }
 
-  function saveBackups(entries: BackupFile[]): void {
-    storedBackups.writeEntries(entries);
-    backups.setValue(entries);
+  function listOtherBackups(backupId: string): BackupFile[] {
+    return backups.getValue().filter(({ id }) => id !== backupId);
   }
 
-  async function describeArchive(archivePath: string): Promise<BackupFile> {
-    const { createdAt, watchName, words, aliases } = await readBackupArchive(
-      services,
-      archivePath,
-    );
-    const id = (await fileStorage.computeSha256(archivePath)).slice(
-      0,
-      FILE_ID_LENGTH,
-    );
-    // The share sheet shows the file name.
-    const [date] = new Date(createdAt).toISOString().split('T');
-    const path = `${BACKUP_DIRECTORY}/${id}/nonet-backup-${date}.zip`;
-    return {
-      id,
-      createdAt,
-      watchName,
-      wordCount: countUserWords(words),
-      aliasCount: aliases.length,
-      path,
-    };
-  }
-
-  async function addArchive(archivePath: string): Promise<BackupFile> {
-    const backup = await describeArchive(archivePath);
-    await fileStorage.moveFile(archivePath, backup.path);
-    const otherBackups = backups
-      .getValue()
-      .filter(({ id }) => id !== backup.id);
-    saveBackups(
-      [backup, ...otherBackups].sort(
+  function indexBackup(backup: BackupFile): void {
+    backups.setValue(
+      [backup, ...listOtherBackups(backup.id)].sort(
         (first, second) => second.createdAt - first.createdAt,
       ),
     );
+  }
+
+  async function addArchive(archivePath: string): Promise<BackupFile> {
+    const file = await readBackupFile(services, archivePath);
+    const path = `${BACKUP_DIRECTORY}/${file.id}/${formatFileName(
+      file.createdAt,
+    )}`;
+    await fileStorage.moveFile(archivePath, path);
+    const backup = { ...file, path };
+    indexBackup(backup);
     return backup;
   }
+
+  async function recoverBackup(backupId: string): Promise<void> {
+    const directory = `${BACKUP_DIRECTORY}/${backupId}`;
+    const names = await fileStorage.listDirectory(directory);
+    const fileName = names.find(name => name.endsWith('.zip'));
+    if (fileName) {
+      indexBackup(await readBackupFile(services, `${directory}/${fileName}`));
+    }
+  }
+
+  const backupIds = await fileStorage.listDirectory(BACKUP_DIRECTORY);
+  // An unreadable archive stays on disk, and is tried again on the next start.
+  await Promise.allSettled(
+    backupIds.filter(id => !findBackup(id)).map(recoverBackup),
+  );
 
   return {
     backups,
@@ -102,7 +128,7 @@ export function createBackupLibrary(services: StorageServices): BackupLibrary {
     async deleteBackup(backupId) {
       if (findBackup(backupId)) {
         await fileStorage.removePath(`${BACKUP_DIRECTORY}/${backupId}`);
-        saveBackups(backups.getValue().filter(({ id }) => id !== backupId));
+        backups.setValue(listOtherBackups(backupId));
       }
     },
   };

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { createObservable } from '../common/observable';
 import type { ValidationResult } from '../common/validationResult';
 import type { PhoneServices } from '../device/services';
-import { isLanguageCode, LANGUAGE_CODES } from '../languages/languageCodes';
+import {
+  isLanguageCode,
+  LANGUAGE_CODES,
+  type LanguageCode,
+} from '../languages/languageCodes';
 import { createPhoneLink } from '../link/linkRoles';
 import { createRequestSender, serveRequests } from '../link/requests';
 import { createEndpointStore } from '../online/endpointStore';
@@ -10,17 +14,18 @@ import { TRANSFER_DIRECTORY } from '../transfer/chunkedFile';
 import { createFileId } from '../transfer/fileId';
 import { getTransferErrorCode } from '../transfer/transferError';
 import {
+  findPackJob,
   transferJobSchema,
   type TransferErrorCode,
 } from '../transfer/transferJob';
 import { createTransferQueue } from '../transfer/transferQueue';
-import { createBackupLibrary } from './backupLibrary';
+import { openBackupLibrary } from './backupLibrary';
 import { PHONE_REQUESTS, WATCH_REQUESTS } from './companionRequests';
 import { createEndpointSync } from './endpointSync';
 import { pairWithWatch } from './pairWithWatch';
 import type { PhoneCompanion, PhoneCompanionState } from './phoneCompanion';
 import { runPhoneJob, writeEntriesArchive } from './phoneJobs';
-import { createStoredList, createStoredObservable } from './storedList';
+import { createStoredList } from './storedList';
 
 async function captureErrorCode<Value>(
   operation: () => Promise<Value>,
@@ -36,17 +41,17 @@ export async function createPhoneCompanion(
   services: PhoneServices,
 ): Promise<PhoneCompanion> {
   const { keyValueStorage, fileStorage, frameTransport } = services;
-  const jobs = createStoredObservable(
-    createStoredList(keyValueStorage, 'companion:jobs', transferJobSchema),
+  const jobs = createStoredList(
+    keyValueStorage,
+    'companion:jobs',
+    transferJobSchema,
   );
-  const installedLanguages = createStoredObservable(
-    createStoredList(
-      keyValueStorage,
-      'companion:languages',
-      z.enum(LANGUAGE_CODES),
-    ),
+  const installedLanguages = createStoredList(
+    keyValueStorage,
+    'companion:languages',
+    z.enum(LANGUAGE_CODES),
   );
-  const library = createBackupLibrary(services);
+  const library = await openBackupLibrary(services);
   if (jobs.getValue().length === 0) {
     await fileStorage.removePath(TRANSFER_DIRECTORY);
   }
@@ -76,6 +81,15 @@ export async function createPhoneCompanion(
     queue.removeJobs(() => true);
     installedLanguages.setValue([]);
   });
+
+  function installPack(languageCode: LanguageCode): string {
+    const existingJob = findPackJob(jobs.getValue(), languageCode);
+    if (!existingJob) {
+      return queue.addJob({ kind: 'pack', languageCode });
+    }
+    queue.retryJob(existingJob.id);
+    return existingJob.id;
+  }
 
   function computeState(): PhoneCompanionState {
     const { peerName, ...linkState } = link.state.getValue();
@@ -113,7 +127,7 @@ export async function createPhoneCompanion(
     },
     cancelPairing: link.cancelConnect,
     unpair: link.unpair,
-    installPack: languageCode => queue.addJob({ kind: 'pack', languageCode }),
+    installPack,
     downloadBackup: () => queue.addJob({ kind: 'backup' }),
     restoreBackup: (backupId, { includePreferences }) =>
       queue.addJob({ kind: 'restore', backupId, includePreferences }),

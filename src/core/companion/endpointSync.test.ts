@@ -44,7 +44,7 @@ test('sends an endpoint that was saved before pairing', async () => {
   await flushLink();
 
   expect(phone.getState().endpointDeliveries).toEqual([
-    { service: 'speech', state: 'sent' },
+    { service: 'speech', state: 'sent', isDeletion: false },
   ]);
 });
 
@@ -70,6 +70,19 @@ test('reports a failure if the watch cannot store the key', async () => {
   await saveOnPhone(phone);
 
   expect(phone.getState().endpointDeliveries[0].state).toBe('failed');
+});
+
+test("keeps the watch's endpoint if the phone cannot read its own", async () => {
+  const { phone, watch } = await startPairedDevices();
+  await saveOnPhone(phone);
+  jest
+    .spyOn(phone.services.secretStorage, 'getSecret')
+    .mockRejectedValue(new Error('keystore is unavailable'));
+
+  phone.companion.sendEndpoint('speech');
+  await flushLink();
+
+  expect(await watch.endpointStore.readEndpoint('speech')).toEqual(ENDPOINT);
 });
 
 test('no longer reports an endpoint as sent after unpairing', async () => {

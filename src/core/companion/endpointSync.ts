@@ -11,11 +11,12 @@ import {
 import type { EndpointStore } from '../online/endpointStore';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import type { WATCH_REQUESTS } from './companionRequests';
-import { createStoredList, createStoredObservable } from './storedList';
+import { createStoredList } from './storedList';
 
 const deliverySchema = z.object({
   service: z.enum(SERVICE_NAMES),
   state: z.enum(['pending', 'sent', 'failed']),
+  isDeletion: z.boolean(),
 });
 
 /** Whether the watch has the phone's latest change to one endpoint. It holds no secret. */
@@ -44,8 +45,10 @@ export function createEndpointSync({
   sendRequest,
 }: EndpointSyncOptions): EndpointSync {
   const enqueueTask = createTaskQueue();
-  const deliveries = createStoredObservable(
-    createStoredList(keyValueStorage, 'companion:endpoints', deliverySchema),
+  const deliveries = createStoredList(
+    keyValueStorage,
+    'companion:endpoints',
+    deliverySchema,
   );
 
   function finishDelivery(
@@ -61,9 +64,13 @@ export function createEndpointSync({
   }
 
   async function deliverEndpoint(delivery: EndpointDelivery): Promise<void> {
-    const { service } = delivery;
+    const { service, isDeletion } = delivery;
     try {
       const endpoint = await localStore.readEndpoint(service);
+      // An unreadable secret also reads as null, and must not delete the watch's copy.
+      if (endpoint === null && !isDeletion) {
+        throw new Error(`endpoint of service ${service} is unreadable`);
+      }
       await sendRequest('setEndpoint', { service, endpoint });
       finishDelivery(delivery, 'sent');
     } catch (error) {
@@ -81,10 +88,10 @@ export function createEndpointSync({
     }
   }
 
-  function sendEndpoint(service: ServiceName): void {
+  function queueDelivery(service: ServiceName, isDeletion: boolean): void {
     deliveries.setValue([
       ...deliveries.getValue().filter(other => other.service !== service),
-      { service, state: 'pending' },
+      { service, state: 'pending', isDeletion },
     ]);
     enqueueTask(deliverPendingEndpoints);
   }
@@ -94,7 +101,14 @@ export function createEndpointSync({
     endpoint: Endpoint | null,
   ): Promise<void> {
     await localStore.writeEndpoint(service, endpoint);
-    sendEndpoint(service);
+    queueDelivery(service, endpoint === null);
+  }
+
+  function sendEndpoint(service: ServiceName): void {
+    const previous = deliveries
+      .getValue()
+      .find(other => other.service === service);
+    queueDelivery(service, previous?.isDeletion ?? false);
   }
 
   isConnected.subscribe(() => enqueueTask(deliverPendingEndpoints));

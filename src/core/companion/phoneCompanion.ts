@@ -54,6 +54,7 @@ export interface PhoneCompanion {
   cancelPairing(): void;
   /** Removes the pairing and every job. Backups stay. */
   unpair(): Promise<void>;
+  /** Reuses an unfinished job of the same language, and retries it if it has failed. */
   installPack(languageCode: LanguageCode): string;
   downloadBackup(): string;
   restoreBackup(backupId: string, options: RestoreOptions): string;

@@ -1,64 +1,54 @@
 import { z } from 'zod';
 import { createObservable, type MutableObservable } from '../common/observable';
-import { FileError } from '../storage/fileStorage';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { quarantineValue } from '../storage/quarantine';
 
 const FORMAT_VERSION = 1;
 
-export interface StoredList<Entry> {
-  /** Quarantines a value that fails validation, and then returns no entries. */
-  readEntries(): readonly Entry[];
-  /** Throws a `FileError` if the value cannot be written. */
-  writeEntries(entries: readonly Entry[]): void;
-}
-
-export function createStoredList<Entry>(
-  storage: KeyValueStorage,
-  key: string,
+/** Returns null if `text` fails validation. */
+function parseEntries<Entry>(
+  text: string,
   entrySchema: z.ZodType<Entry>,
-): StoredList<Entry> {
+): Entry[] | null {
   const schema = z.object({
     version: z.literal(FORMAT_VERSION),
     entries: z.array(entrySchema),
   });
-  return {
-    readEntries() {
-      const text = storage.getString(key);
-      try {
-        return text === undefined ? [] : schema.parse(JSON.parse(text)).entries;
-      } catch {
-        quarantineValue(storage, key);
-        storage.removeKey(key);
-        return [];
-      }
-    },
-    writeEntries(entries) {
-      try {
-        storage.setString(
-          key,
-          JSON.stringify({ version: FORMAT_VERSION, entries }),
-        );
-      } catch (cause) {
-        throw new FileError('storageFull', `key ${key} could not be written`, {
-          cause,
-        });
-      }
-    },
-  };
+  try {
+    return schema.parse(JSON.parse(text)).entries;
+  } catch {
+    return null;
+  }
 }
 
-/** Writes every change to `list`. If storage is full, the change stays in memory until the next write. */
-export function createStoredObservable<Entry>(
-  list: StoredList<Entry>,
+/**
+ * Returns a list that writes every change to `key`. A stored value that fails
+ * validation reads as empty, and is quarantined before it is overwritten.
+ */
+export function createStoredList<Entry>(
+  storage: KeyValueStorage,
+  key: string,
+  entrySchema: z.ZodType<Entry>,
 ): MutableObservable<readonly Entry[]> {
-  const observable = createObservable(list.readEntries());
-  observable.subscribe(entries => {
+  const text = storage.getString(key);
+  const storedEntries =
+    text === undefined ? [] : parseEntries(text, entrySchema);
+  const list = createObservable<readonly Entry[]>(storedEntries ?? []);
+  let needsQuarantine = storedEntries === null;
+
+  list.subscribe(entries => {
     try {
-      list.writeEntries(entries);
+      if (needsQuarantine) {
+        quarantineValue(storage, key);
+        needsQuarantine = false;
+      }
+      storage.setString(
+        key,
+        JSON.stringify({ version: FORMAT_VERSION, entries }),
+      );
     } catch {
-      // A transfer reports full storage through its own error code.
+      // If storage is full, the change stays in memory until the next write.
     }
   });
-  return observable;
+  return list;
 }

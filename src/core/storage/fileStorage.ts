@@ -23,6 +23,8 @@ export interface FileStorage {
   writeText(path: string, text: string): Promise<void>;
   /** Returns the size in bytes, or null if the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
+  /** Returns the names of a directory's entries, or none if it does not exist. */
+  listDirectory(path: string): Promise<string[]>;
   /** Returns the digest in lower-case hexadecimal. */
   computeSha256(path: string): Promise<string>;
   /** Atomically replaces `destinationPath`. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BACKUP_ERROR_CODES } from '../backup/backupError';
 import { mergeSummarySchema } from '../backup/mergeSummary';
-import { LANGUAGE_CODES } from '../languages/languageCodes';
+import { LANGUAGE_CODES, type LanguageCode } from '../languages/languageCodes';
 import { fileIdSchema } from './fileId';
 
 export const transferErrorCodeSchema = z.enum([
@@ -68,4 +68,34 @@ export const QUEUED_STATUS: Omit<JobStatus, 'id'> = {
 
 export function isJobRunning({ state }: JobStatus): boolean {
   return state === 'sending' || state === 'verifying';
+}
+
+/** The job runs as soon as the watch is connected and earlier jobs have ended. */
+export function isJobRunnable({ state, errorCode }: JobStatus): boolean {
+  return state === 'queued' || errorCode === 'linkLost';
+}
+
+export function isJobActive(job: JobStatus): boolean {
+  return isJobRunning(job) || isJobRunnable(job);
+}
+
+/** Returns a fraction from 0 to 1. */
+export function computeJobProgress({
+  bytesDone,
+  bytesTotal,
+}: JobStatus): number {
+  return bytesTotal > 0 ? bytesDone / bytesTotal : 0;
+}
+
+/** Ignores a job that is done. */
+export function findPackJob(
+  jobs: readonly TransferJob[],
+  languageCode: LanguageCode,
+): TransferJob | undefined {
+  return jobs.find(
+    job =>
+      job.kind === 'pack' &&
+      job.languageCode === languageCode &&
+      job.state !== 'done',
+  );
 }

@@ -124,6 +124,19 @@ test('leaves no temporary file on either device', async () => {
   ]);
 });
 
+test('retries a failed job when its pack is installed again', async () => {
+  const { watch, phone } = await startPairedDevices();
+  watch.conditions.isStorageFull = true;
+  const jobId = phone.companion.installPack('pl');
+  await flushLink();
+  watch.conditions.isStorageFull = false;
+
+  phone.companion.installPack('pl');
+  await flushLink();
+
+  expect(phone.getState().jobs).toMatchObject([{ id: jobId, state: 'done' }]);
+});
+
 test('removes every job on unpairing', async () => {
   const { transports, phone } = await startPairedDevices();
   transports.setInRange(false);

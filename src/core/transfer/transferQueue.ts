@@ -4,6 +4,7 @@ import { getTransferPath } from './chunkedFile';
 import { createFileId } from './fileId';
 import { getTransferErrorCode } from './transferError';
 import {
+  isJobRunnable,
   isJobRunning,
   QUEUED_STATUS,
   type JobStatus,
@@ -32,10 +33,6 @@ export interface TransferQueue {
   addJob(task: TransferTask, jobId?: string): string;
   retryJob(jobId: string): void;
   removeJobs(predicate: (job: TransferJob) => boolean): void;
-}
-
-function isJobRunnable(job: TransferJob): boolean {
-  return job.state === 'queued' || job.errorCode === 'linkLost';
 }
 
 function recoverJobs(storedJobs: readonly TransferJob[]): TransferJob[] {

@@ -46,6 +46,15 @@ test('moves a file into a new directory', async () => {
   expect(await fileStorage.getFileSize('a/destination')).toBe(3);
 });
 
+test.each([
+  ['a', ['b']],
+  ['missing', []],
+])('lists the directory %j as %j', async (path, expectedNames) => {
+  await fileStorage.writeText('a/b/file', 'abc');
+
+  expect(await fileStorage.listDirectory(path)).toEqual(expectedNames);
+});
+
 test('copies an asset', async () => {
   await fileStorage.copyAsset('fonts/OFL.txt', 'a/file');
 

@@ -5,6 +5,7 @@ import {
   hash,
   moveFile,
   read,
+  readdir,
   stat,
 } from '@dr.pogodin/react-native-fs';
 import { base64 } from '@scure/base';
@@ -49,6 +50,11 @@ export const fileStorage: FileStorage = {
       return (await exists(absolutePath))
         ? (await stat(absolutePath)).size
         : null;
+    }),
+  listDirectory: path =>
+    runFileOperation(path, async () => {
+      const absolutePath = toAbsolutePath(path);
+      return (await exists(absolutePath)) ? readdir(absolutePath) : [];
     }),
   computeSha256: path =>
     runFileOperation(path, () => hash(toAbsolutePath(path), 'sha256')),
