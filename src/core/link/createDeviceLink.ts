@@ -124,11 +124,10 @@ export async function createDeviceLink<Code>(
     const name = newSession.peerName;
     const secret =
       credential.method === 'code' ? keys.pairingSecret : credential.secret;
-    if (
-      !signal.aborted &&
-      (secret !== getPeer()?.secret || name !== getPeer()?.name)
-    ) {
-      await setPeer({ name, secret });
+    if (!signal.aborted) {
+      // The peer has accepted the pairing, so the session continues after a
+      // failed write. The next connection repeats the write.
+      await setPeer({ name, secret }).catch(() => {});
     }
     return newSession;
   }

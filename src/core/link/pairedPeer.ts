@@ -42,14 +42,17 @@ async function readPeer(
 
 function writePeer(
   secretStorage: SecretStorage,
-  { name, secret }: PairedPeer,
+  peer: PairedPeer | null,
 ): Promise<void> {
+  if (!peer) {
+    return secretStorage.removeSecret(SECRET_NAME);
+  }
   return secretStorage.setSecret(
     SECRET_NAME,
     JSON.stringify({
       version: FORMAT_VERSION,
-      name,
-      secret: hex.encode(secret),
+      name: peer.name,
+      secret: hex.encode(peer.secret),
     }),
   );
 }
@@ -58,16 +61,24 @@ export async function createPeerStore(
   secretStorage: SecretStorage,
 ): Promise<PeerStore> {
   const enqueueTask = createTaskQueue();
-  let currentPeer = await readPeer(secretStorage);
+  let storedPeer = await readPeer(secretStorage);
+  let currentPeer = storedPeer;
+
+  async function storePeer(peer: PairedPeer | null): Promise<void> {
+    if (
+      peer?.secret !== storedPeer?.secret ||
+      peer?.name !== storedPeer?.name
+    ) {
+      await writePeer(secretStorage, peer);
+      storedPeer = peer;
+    }
+  }
+
   return {
     getPeer: () => currentPeer,
     setPeer(peer) {
       currentPeer = peer;
-      return enqueueTask(() =>
-        peer
-          ? writePeer(secretStorage, peer)
-          : secretStorage.removeSecret(SECRET_NAME),
-      );
+      return enqueueTask(() => storePeer(peer));
     },
   };
 }

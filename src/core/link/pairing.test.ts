@@ -112,6 +112,38 @@ describe('pairing code', () => {
   });
 });
 
+describe.each(['watch', 'phone'])(
+  'a failed write of the secret on the %s',
+  side => {
+    async function pairWithFailedWrite() {
+      const devices = await startDevices();
+      jest
+        .spyOn(devices[side].services.secretStorage, 'setSecret')
+        .mockRejectedValueOnce(new Error('keystore is unavailable'));
+      return { ...devices, result: await pairDevices(devices) };
+    }
+
+    test('leaves both devices paired', async () => {
+      const { watch, result } = await pairWithFailedWrite();
+
+      expect([result, watch.getState().pairingState]).toEqual([
+        'paired',
+        'paired',
+      ]);
+    });
+
+    test('is repeated on the next connection', async () => {
+      const devices = await pairWithFailedWrite();
+
+      devices.transports.setInRange(false);
+      devices.transports.setInRange(true);
+      await waitForReconnection();
+
+      expect(devices[side].memory.secrets.size).toBe(1);
+    });
+  },
+);
+
 describe('an existing pairing', () => {
   test('refuses a phone that is paired with another watch', async () => {
     const { transports, watch } = await startPairedDevices();
