@@ -8,6 +8,7 @@ import {
   createWords,
 } from '../../../test/support/dictionaryFixtures';
 import { MAX_ALIAS_COUNT } from '../dictionary/aliases';
+import { MAX_CUSTOM_CHARACTER_COUNT } from '../dictionary/diacriticChoices';
 import { listEntries } from '../dictionary/groupedTable';
 import { MAX_USER_WORD_COUNT } from '../dictionary/userWords';
 import { createWordTable } from '../dictionary/wordTable';
@@ -64,6 +65,43 @@ test('forms the union of hidden words', () => {
   );
 
   expect(userData.hiddenWords).toEqual(['a', 'b', 'c']);
+});
+
+test('unhides a word that the merge adds', () => {
+  const { userData } = mergeData(
+    { hiddenWords: ['gone'] },
+    createWordData(createPersonalWord('gone')),
+  );
+
+  expect(userData.hiddenWords).toEqual([]);
+});
+
+test('keeps a word hidden that the watch already has', () => {
+  const wordData = createWordData(createPersonalWord('gone'));
+
+  const { userData } = mergeData(
+    { ...wordData, hiddenWords: ['gone'] },
+    wordData,
+  );
+
+  expect(userData.hiddenWords).toEqual(['gone']);
+});
+
+test('keeps a key within its limit of diacritics', () => {
+  const { userData } = mergeData(
+    {},
+    createDiacriticData(...'αβγδεζηθικλμνξοπρστυφχψω'),
+  );
+
+  expect(userData.diacritics[0].characters).toHaveLength(
+    MAX_CUSTOM_CHARACTER_COUNT,
+  );
+});
+
+test('puts only single visible characters on a key', () => {
+  const { userData } = mergeData({}, createDiacriticData('éè', '\n'));
+
+  expect(userData).toMatchObject(createDiacriticData('é', 'è'));
 });
 
 test('forms the union of the diacritics on a key', () => {

@@ -1,4 +1,5 @@
 import { findAlias, getAliasId, type Alias } from '../dictionary/aliases';
+import { appendCustomCharacters } from '../dictionary/diacriticChoices';
 import {
   getCustomCharacters,
   getCustomDigits,
@@ -37,22 +38,23 @@ function computeUnion<Value>(
   return [...new Set([...first, ...second])];
 }
 
-function mergeDiacritics(
-  current: UserData,
-  backup: Backup,
+/** Applies the rules of the diacritics editor, so characters past a key's limit are dropped. */
+function mergeDiacriticMap(
+  maps: readonly DiacriticMap[],
+  { languageCode, digit, characters: newCharacters }: DiacriticMap,
 ): readonly DiacriticMap[] {
-  return backup.diacritics.reduce(
-    (maps, { languageCode, digit, characters }) =>
-      replaceDiacriticMap(maps, {
-        languageCode,
-        digit,
-        characters: computeUnion(
-          getCustomCharacters(maps, languageCode, digit),
-          characters,
-        ),
-      }),
-    current.diacritics,
-  );
+  let characters = getCustomCharacters(maps, languageCode, digit);
+  for (const character of newCharacters) {
+    const result = appendCustomCharacters(
+      { languageCode, digit, characters },
+      character,
+    );
+    if (!result.isValid) {
+      break;
+    }
+    characters = result.value;
+  }
+  return replaceDiacriticMap(maps, { languageCode, digit, characters });
 }
 
 /** Recomputes every `digitKey`, because the merged diacritics can change it. */
@@ -78,6 +80,22 @@ function mergeAliases(current: UserData, backup: Backup): Alias[] {
     ]),
   );
   return [...aliasesById.values()];
+}
+
+function collectUserWordTexts(words: Backup['words']): Set<string> {
+  return new Set(words.filter(word => word.isUserAdded).map(word => word.text));
+}
+
+/** As on the watch, adding a word unhides it. */
+function mergeHiddenWords(current: UserData, backup: Backup): string[] {
+  const currentTexts = collectUserWordTexts(listUserWords(current.words));
+  const backupTexts = collectUserWordTexts(backup.words);
+  const isAdded = (text: string): boolean =>
+    backupTexts.has(text) && !currentTexts.has(text);
+  return computeUnion(
+    current.hiddenWords.filter(text => !isAdded(text)),
+    backup.hiddenWords,
+  );
 }
 
 function mergePreferences(
@@ -109,7 +127,10 @@ export function mergeBackup(
   backup: Backup,
   { includePreferences }: RestoreOptions,
 ): MergeResult {
-  const diacritics = mergeDiacritics(current, backup);
+  const diacritics = backup.diacritics.reduce(
+    mergeDiacriticMap,
+    current.diacritics,
+  );
   const words = mergeWords(current, backup, diacritics);
   const aliases = mergeAliases(current, backup);
   checkEntryLimits({ words, aliases });
@@ -130,7 +151,7 @@ export function mergeBackup(
     userData: {
       words: evictLearnedWords(createWordTable(words)),
       aliases,
-      hiddenWords: computeUnion(current.hiddenWords, backup.hiddenWords),
+      hiddenWords: mergeHiddenWords(current, backup),
       diacritics,
       preferences,
       languageOrder,
