@@ -95,6 +95,16 @@ test.each(['368', '3618'])('finds a contraction on the path %s', digits => {
   expect(decodeTexts(createStroke(digits))[0]).toBe("don't");
 });
 
+test('reads a point on a border as both of its keys', () => {
+  const samples = [
+    { x: 1.5, y: 2.5, timeMs: 0 },
+    { x: 2.5, y: 1, timeMs: 200 },
+  ];
+  const dictionary = { triggers: ['toe'] };
+
+  expect(decodeTexts(samples, { dictionary })).toContain('toe');
+});
+
 test('highlights the word that the previous word favours', () => {
   const { candidates, highlightedIndex } = decodeSwipe(createStroke('463'), {
     context: createContext('go'),

@@ -16,7 +16,7 @@ import { createSwipeLattice } from './swipeLattice';
 const SWIPE_SEARCH_LIMITS: SearchLimits = {
   costMargin: 9,
   sequenceCount: 6,
-  maxStepCount: 400,
+  maxStepCount: 500,
 };
 
 const SWIPE_CANDIDATE_COUNT = 15;

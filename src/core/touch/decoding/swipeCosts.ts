@@ -8,7 +8,7 @@ import {
 import type { PathPoint } from './swipePath';
 
 /** Prices a key that the finger passed faster than it passes most keys. */
-const SPEED_EXCESS_WEIGHT = 2.5;
+const SPEED_EXCESS_WEIGHT = 3;
 
 /** The cost per key unit by which the path between two keys exceeds a straight line. */
 const DETOUR_WEIGHT = 14;

@@ -1,3 +1,4 @@
+import { findPartitionPoint } from '../../packs/binarySearch';
 import type { SwipeSample } from '../touchDecoder';
 import { GRID_DIGITS } from './keyCost';
 import { sortEdges, type LatticeEdge, type LatticeState } from './lattice';
@@ -5,7 +6,10 @@ import { computeSwipeCosts, type SwipeCosts } from './swipeCosts';
 import { createSwipePath } from './swipePath';
 
 /** The cost of using a key again without moving. */
-const REPEAT_COST = 0.2;
+const REPEAT_COST = 0.1;
+
+/** The cost of reading one point on a border as both of its keys. */
+const SHARED_POINT_COST = 0.5;
 
 /** A key or a segment that makes the best alignment this much costlier is left out. */
 const MAX_EDGE_COST = 9;
@@ -54,23 +58,28 @@ function findAnchors(
 function listEdges(
   { segmentCosts, remainingCosts }: SwipeCosts,
   anchors: readonly Anchor[],
-  anchorIndex: number,
+  anchor: Anchor,
 ): LatticeEdge[] {
-  const anchor = anchors[anchorIndex];
-  const costs = segmentCosts[anchor.pointIndex];
+  const { pointIndex } = anchor;
+  const costs = segmentCosts[pointIndex];
   const edges = [{ digit: anchor.digit, cost: REPEAT_COST, target: anchor }];
-  for (let index = anchorIndex + 1; index < anchors.length; index++) {
+  const firstIndex = findPartitionPoint(
+    anchors.length,
+    index => anchors[index].pointIndex < pointIndex,
+  );
+  for (let index = firstIndex; index < anchors.length; index++) {
     const target = anchors[index];
-    const offset = target.pointIndex - anchor.pointIndex - 1;
-    if (offset >= costs.length) {
+    const pointCount = target.pointIndex - pointIndex;
+    if (pointCount > costs.length) {
       break;
     }
-    const cost =
-      costs[offset] + target.cost - remainingCosts[anchor.pointIndex];
-    if (offset >= 0 && cost < MAX_EDGE_COST) {
+    const segmentCost =
+      pointCount === 0 ? SHARED_POINT_COST : costs[pointCount - 1];
+    const cost = segmentCost + target.cost - remainingCosts[pointIndex];
+    if (target !== anchor && cost < MAX_EDGE_COST) {
       edges.push({
         digit: target.digit,
-        cost: cost - PROGRESS_BONUS * (offset + 1),
+        cost: cost - PROGRESS_BONUS * pointCount,
         target,
       });
     }
@@ -89,9 +98,9 @@ export function createSwipeLattice(
   const anchors = GRID_DIGITS.flatMap(digit => findAnchors(costs, digit)).sort(
     (first, second) => first.pointIndex - second.pointIndex,
   );
-  anchors.forEach((anchor, index) => {
-    anchor.edges = listEdges(costs, anchors, index);
-  });
+  for (const anchor of anchors) {
+    anchor.edges = listEdges(costs, anchors, anchor);
+  }
   const firstEdges = anchors
     .filter(anchor => anchor.pointIndex === 0)
     .map(target => ({
