@@ -1,11 +1,7 @@
 import { selectEnabledLanguageCodes } from '../../apps/watch/src/store/selectors';
-import { advanceLinkTime } from '../support/companionScreens';
-import {
-  getPhoneScreen,
-  getWatchScreen,
-  pressOnPhone,
-  renderPairedApps,
-} from '../support/phoneApp';
+import { getWatchScreen, renderPairedApps } from '../support/bothApps';
+import { advanceTime } from '../support/fakeTime';
+import { getPhoneScreen, pressOnPhone } from '../support/phoneApp';
 import { createConfiguredWatch, pressControls } from '../support/watchApp';
 
 const TRANSFER_DURATION_MS = 5000;
@@ -21,7 +17,7 @@ async function installPolishFromPhone() {
     jobs.forEach(job => jobStates.add(job.state)),
   );
   await pressOnPhone('Language packs', 'Install Polski');
-  await advanceLinkTime(TRANSFER_DURATION_MS);
+  await advanceTime(TRANSFER_DURATION_MS);
   return { watch, jobStates };
 }
 

@@ -3,13 +3,16 @@ import {
   addWord,
   saveAlias,
 } from '../../apps/watch/src/store/dictionaryThunks';
-import { advanceLinkTime, readPairingCode } from '../support/companionScreens';
 import {
-  getPhoneScreen,
   getWatchScreen,
-  pressOnPhone,
   renderBothApps,
   renderPairedApps,
+} from '../support/bothApps';
+import { readPairingCode } from '../support/companionScreens';
+import { advanceTime } from '../support/fakeTime';
+import {
+  getPhoneScreen,
+  pressOnPhone,
   submitPairingCode,
 } from '../support/phoneApp';
 import {
@@ -43,7 +46,7 @@ test('a backup restores 5 words and 2 aliases to a reinstalled watch', async () 
   await pressOnPhone('Done', 'Back');
   await pressControls('Done');
   await pressOnPhone('Backup', 'Restore to watch', 'Restore');
-  await advanceLinkTime(TRANSFER_DURATION_MS);
+  await advanceTime(TRANSFER_DURATION_MS);
 
   expect(getPhoneScreen().getByLabelText('Words added: 5')).toBeOnTheScreen();
   await pressControls('Dictionary, 5 words');

@@ -8,7 +8,8 @@ import {
 import { View } from 'react-native';
 import { App } from '../../apps/phone/App';
 import { createPhoneRuntime } from '../../apps/phone/src/runtime/phoneRuntime';
-import { SettingsApp } from '../../apps/watch/SettingsApp';
+import { createDeviceMemory } from '../../dev/fakes/deviceMemory';
+import type { FakeDeviceOptions } from '../../dev/fakes/fakeDevice';
 import {
   createFakeTransportPair,
   type FakeTransportPair,
@@ -18,16 +19,15 @@ import {
   type FakePhoneOptions,
 } from '../../dev/fakes/fakePhone';
 import { readAssetFromDisk } from '../../dev/fakes/readAssetFromDisk';
-import { advanceLinkTime, readPairingCode } from './companionScreens';
-import { startWatch } from './testCompanions';
-import type { TestWatch } from './testWatch';
-import { waitForTransition } from './watchApp';
+import { advanceTime, waitForTransition } from './fakeTime';
+import { flushLink, startWatch } from './testCompanions';
 
 // These utilities need `jest.useFakeTimers()`.
 
 const PAIRING_DURATION_MS = 2000;
+const PAIRING_SECRET = 'ab'.repeat(32);
 
-type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
+export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
 /** Starts the shipped runtime on a fake phone. */
 export async function createTestPhone(
@@ -44,10 +44,6 @@ export async function createTestPhone(
 
 export function getPhoneScreen() {
   return within(screen.getByTestId('phone'));
-}
-
-export function getWatchScreen() {
-  return within(screen.getByTestId('watch'));
 }
 
 /** Presses the phone's controls with these accessibility labels or texts in turn. */
@@ -71,10 +67,10 @@ export async function typeOnPhone(label: string, text: string) {
 export async function submitPairingCode(code: string) {
   await typeOnPhone('Pairing code', code);
   await pressOnPhone('Pair');
-  await advanceLinkTime(PAIRING_DURATION_MS);
+  await advanceTime(PAIRING_DURATION_MS);
 }
 
-function createPhoneElement(phone: TestPhone) {
+export function createPhoneElement(phone: TestPhone) {
   return (
     <View testID="phone">
       <App runtime={phone.runtime} />
@@ -83,52 +79,31 @@ function createPhoneElement(phone: TestPhone) {
 }
 
 /** Renders the phone app beside a watch without a user interface. */
-export async function renderPhoneApp(options?: Partial<FakePhoneOptions>) {
+export async function renderPhoneApp(
+  options?: Partial<FakePhoneOptions>,
+  watchOptions?: Partial<FakeDeviceOptions>,
+) {
   const transports = createFakeTransportPair();
-  const watch = await startWatch(transports);
+  const watch = await startWatch(transports, watchOptions);
   const phone = await createTestPhone(transports, options);
+  await flushLink();
   await renderAsync(createPhoneElement(phone));
-  await waitForTransition();
   return { transports, watch, phone };
 }
 
-export async function renderPairedPhoneApp() {
-  const devices = await renderPhoneApp();
-  const { digits } = devices.watch.companion.startPairing();
-  await act(() => devices.phone.runtime.companion.pair(digits));
-  await waitForTransition();
-  return devices;
-}
-
-/** Renders both apps, with the watch on its Pairing screen. */
-export async function renderBothApps(
-  transports: FakeTransportPair,
-  phone: TestPhone,
-  watch: TestWatch,
-) {
-  await renderAsync(
-    <View>
-      {createPhoneElement(phone)}
-      <View testID="watch">
-        <SettingsApp
-          runtime={watch.runtime}
-          frameTransport={transports.createTransport('watch')}
-        />
-      </View>
-    </View>,
+function createPairedMemory(peerName: string) {
+  const memory = createDeviceMemory();
+  memory.secrets.set(
+    'pairing',
+    JSON.stringify({ version: 1, name: peerName, secret: PAIRING_SECRET }),
   );
-  await waitForTransition();
-  fireEvent.press(getWatchScreen().getByTestId('home-pairing'));
-  await waitForTransition();
+  return memory;
 }
 
-/** Renders a new phone beside `watch` and pairs them through their screens. */
-export async function renderPairedApps(watch: TestWatch) {
-  const transports = createFakeTransportPair();
-  const phone = await createTestPhone(transports);
-  await renderBothApps(transports, phone, watch);
-  await pressOnPhone('Pair your watch');
-  await submitPairingCode(readPairingCode());
-  await pressOnPhone('Done');
-  return { transports, phone };
+/** Both devices start with a stored secret, which is faster than pairing with a code. */
+export function renderPairedPhoneApp() {
+  return renderPhoneApp(
+    { memory: createPairedMemory('Pixel Watch 3') },
+    { memory: createPairedMemory('Pixel 9') },
+  );
 }

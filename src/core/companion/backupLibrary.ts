@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkBackupSize, readBackupArchive } from '../backup/backupArchive';
 import { countUserWords } from '../backup/backupFormat';
-import { createObservable, type Observable } from '../common/observable';
+import type { Observable } from '../common/observable';
 import type { StorageServices } from '../device/services';
 import type { PickedFile } from '../storage/fileExchange';
 import { getTransferPath } from '../transfer/chunkedFile';

@@ -79,6 +79,11 @@ export function isJobActive(job: JobStatus): boolean {
   return isJobRunning(job) || isJobRunnable(job);
 }
 
+/** The job sends words and aliases that were entered on the phone. */
+export function isEntriesJob(job: TransferJob): boolean {
+  return job.kind === 'restore' && job.backupId === null;
+}
+
 /** Returns a fraction from 0 to 1. */
 export function computeJobProgress({
   bytesDone,

@@ -1,18 +1,22 @@
 import { MAX_ALIAS_COUNT } from '../dictionary/aliases';
 import { MAX_USER_WORD_COUNT } from '../dictionary/userWords';
 import { importRows, type ImportOptions } from './importRows';
-import { parseRows } from './parseRows';
+import { MAX_FILE_ENTRY_COUNT, parseRows } from './parseRows';
 import { findColumnAmbiguity } from './rowEntries';
 
-function importText(text: string, options: Partial<ImportOptions> = {}) {
+function runImport(text: string, options: Partial<ImportOptions> = {}) {
   const rows = parseRows(text);
-  const { wordList, ...result } = importRows(rows, {
+  return importRows(rows, {
     target: 'personal',
     columnMode: findColumnAmbiguity(rows)?.suggestedMode ?? 'aliases',
     existingList: { words: [], aliases: [] },
     importedAt: 0,
     ...options,
   });
+}
+
+function importText(text: string, options?: Partial<ImportOptions>) {
+  const { wordList, ...result } = runImport(text, options).value;
   return {
     ...result,
     words: wordList.words.map(word => word.text),
@@ -135,18 +139,30 @@ test('skips a word that is already in the list', () => {
   expect(importText('tea\nmilk', { existingList }).words).toEqual(['milk']);
 });
 
-test.each([
-  ['tooManyWords', MAX_USER_WORD_COUNT, (index: number) => `"word${index}"`],
-  [
-    'tooManyAliases',
-    MAX_ALIAS_COUNT,
-    (index: number) => `a${index},"text, ${index}"`,
-  ],
-])(
-  'skips with %s only the line past the limit of %i',
-  (reason, limit, formatLine) => {
-    const { skippedLines } = importText(createLines(limit + 1, formatLine));
+describe.each([
+  ['tooManyWords', MAX_USER_WORD_COUNT, index => `"word${index}"`],
+  ['tooManyAliases', MAX_ALIAS_COUNT, index => `a${index},"text, ${index}"`],
+])('%s', (errorCode, limit, formatLine) => {
+  test('does not apply to a duplicate at the limit', () => {
+    const text = `${createLines(limit, formatLine)}\n${formatLine(0)}`;
 
-    expect(skippedLines).toMatchObject([{ reason, lineNumber: limit + 1 }]);
-  },
-);
+    expect(importText(text).skippedLines).toMatchObject([
+      { lineNumber: limit + 1 },
+    ]);
+  });
+
+  test('refuses a list with one entry past the limit', () => {
+    const text = createLines(limit + 1, formatLine);
+
+    expect(runImport(text)).toEqual({ isValid: false, errorCode });
+  });
+});
+
+test('refuses a list with more skipped entries than a file may hold', () => {
+  const text = createLines(MAX_FILE_ENTRY_COUNT / 2, () => 'tea,tea,tea');
+
+  expect(runImport(text)).toEqual({
+    isValid: false,
+    errorCode: 'tooManyWords',
+  });
+});

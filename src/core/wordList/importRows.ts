@@ -1,3 +1,4 @@
+import type { ValidationResult } from '../common/validationResult';
 import {
   getAliasId,
   MAX_ALIAS_COUNT,
@@ -7,7 +8,12 @@ import {
 } from '../dictionary/aliases';
 import type { WordTarget } from '../dictionary/wordTable';
 import { findHeader } from './header';
-import { DELIMITER_PATTERN, listFilledCells, type Row } from './parseRows';
+import {
+  DELIMITER_PATTERN,
+  listFilledCells,
+  MAX_FILE_ENTRY_COUNT,
+  type Row,
+} from './parseRows';
 import {
   readRowByHeader,
   readRowByMode,
@@ -41,14 +47,32 @@ export interface ImportOptions {
   importedAt: number;
 }
 
-export interface ImportResult {
+interface ImportedEntries {
   wordList: WordList;
   skippedLines: SkippedLine[];
   /** The file has frequencies or other columns that are not imported. */
   hasIgnoredCells: boolean;
 }
 
-/** Validates every entry of `rows`. Each is either in `wordList` or in `skippedLines`. */
+export type ImportResult = ValidationResult<
+  ImportedEntries,
+  'tooManyWords' | 'tooManyAliases'
+>;
+
+function createSkippedLine(
+  row: Row,
+  entry: RowEntry,
+  reason: SkipReason,
+): SkippedLine {
+  const cells =
+    entry.kind === 'word' && entry.text ? [entry.text] : listFilledCells(row);
+  return { lineNumber: row.lineNumber, cells, reason };
+}
+
+/**
+ * Puts every entry of `rows` either in `wordList` or in `skippedLines`. The
+ * first entry past a limit ends the import and refuses the whole list.
+ */
 export function importRows(
   rows: readonly Row[],
   { target, columnMode, existingList, importedAt }: ImportOptions,
@@ -57,7 +81,7 @@ export function importRows(
   const aliasIds = new Set(
     existingList.aliases.map(({ trigger }) => getAliasId(trigger)),
   );
-  const result: ImportResult = {
+  const result: ImportedEntries = {
     wordList: { words: [], aliases: [] },
     skippedLines: [],
     hasIgnoredCells: false,
@@ -112,20 +136,22 @@ export function importRows(
   }
 
   const header = findHeader(rows);
-  rows.forEach((row, rowIndex) => {
+  for (const [rowIndex, row] of rows.entries()) {
     const entries = header
       ? readRowByHeader(row, rowIndex, header)
       : readRowByMode(row, columnMode);
     for (const entry of entries) {
       const reason = addEntry(entry);
+      if (reason === 'tooManyWords' || reason === 'tooManyAliases') {
+        return { isValid: false, errorCode: reason };
+      }
       if (reason) {
-        const cells =
-          entry.kind === 'word' && entry.text
-            ? [entry.text]
-            : listFilledCells(row);
-        result.skippedLines.push({ lineNumber: row.lineNumber, cells, reason });
+        result.skippedLines.push(createSkippedLine(row, entry, reason));
       }
     }
-  });
-  return result;
+    if (result.skippedLines.length > MAX_FILE_ENTRY_COUNT) {
+      return { isValid: false, errorCode: 'tooManyWords' };
+    }
+  }
+  return { isValid: true, value: result };
 }

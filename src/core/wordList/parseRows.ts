@@ -8,8 +8,12 @@ export interface Row {
   cells: string[];
 }
 
+/** Exceeds the word and alias limits together, to allow for headings and invalid entries. */
+export const MAX_FILE_ENTRY_COUNT = 25_000;
 export const DELIMITER_PATTERN = /[\t;,|]/;
+
 const DEFAULT_DELIMITER = ',';
+const DELIMITER_SAMPLE_LINE_COUNT = 2 * MAX_FILE_ENTRY_COUNT;
 const WORD_SPACE_COUNT_PATTERN = /^[^\s;,|]+ \d+$/;
 /** Soft hyphens, zero-width spaces and direction marks, which come with text copied from the web. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g;
@@ -19,7 +23,7 @@ const LINES_PER_CHUNK = 4000;
 /** Returns the delimiter that comes first in most lines, because a replacement can contain the others. */
 function detectDelimiter(text: string): string {
   const lines = text
-    .split('\n')
+    .split('\n', DELIMITER_SAMPLE_LINE_COUNT)
     .map(line => line.trim())
     .filter(Boolean);
   if (
@@ -50,7 +54,16 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(linePattern, '$1$2');
 }
 
-/** Splits plain or CSV text into its non-blank rows. */
+function checkEntryCount(entryCount: number): void {
+  if (entryCount > MAX_FILE_ENTRY_COUNT) {
+    throw new WordListError(
+      'tooManyWords',
+      `entryCount ${entryCount} exceeds ${MAX_FILE_ENTRY_COUNT}`,
+    );
+  }
+}
+
+/** Splits plain or CSV text into its non-blank rows. Throws a `WordListError` if the file is refused. */
 export function parseRows(fileText: string): Row[] {
   const text = fileText
     .replace(/\r\n?/g, '\n')
@@ -70,6 +83,8 @@ export function parseRows(fileText: string): Row[] {
           lineNumber,
         );
       }
+      // A list can have one entry per row, or all entries in one row.
+      checkEntryCount(Math.max(rows.length, data.length));
       const cells = data.map(cell => cell.trim());
       if (cells.some(Boolean)) {
         rows.push({ lineNumber, cells });

@@ -67,6 +67,15 @@ test('refuses an oversized file whose size was not reported', async () => {
   await expect(rows).rejects.toMatchObject({ code: 'tooLarge' });
 });
 
+test.each([
+  ['lines', 'a\n'],
+  ['cells on one line', 'a,'],
+])('refuses a million %s', async (_, entry) => {
+  const { rows } = startReading(Buffer.from(entry.repeat(1_000_000)));
+
+  await expect(rows).rejects.toMatchObject({ code: 'tooManyWords' });
+});
+
 test('removes its copy of the file', async () => {
   const { rows, files } = startReading(Buffer.from('tea'));
 

@@ -7,7 +7,7 @@ export const MAX_WORD_LIST_BYTES = 2_000_000;
 
 const TEMPORARY_PATH = 'wordList/import.txt';
 
-function assertSizeWithinLimit(byteCount: number | null): void {
+function checkFileSize(byteCount: number | null): void {
   if (byteCount !== null && byteCount > MAX_WORD_LIST_BYTES) {
     throw new WordListError(
       'tooLarge',
@@ -30,10 +30,10 @@ export async function readWordListFile(
   file: PickedFile,
   fileStorage: FileStorage,
 ): Promise<Row[]> {
-  assertSizeWithinLimit(file.size);
+  checkFileSize(file.size);
   try {
     await file.copyTo(TEMPORARY_PATH);
-    assertSizeWithinLimit(await fileStorage.getFileSize(TEMPORARY_PATH));
+    checkFileSize(await fileStorage.getFileSize(TEMPORARY_PATH));
     const rows = parseRows(
       decodeText(fileStorage.readBytesSync(TEMPORARY_PATH)),
     );

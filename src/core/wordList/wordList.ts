@@ -43,15 +43,15 @@ export function validateListWord(
   input: WordInput,
   otherWordIds: ReadonlySet<string>,
 ): ValidationResult<WordInput, ListWordErrorCode> {
-  if (otherWordIds.size >= MAX_USER_WORD_COUNT) {
-    return { isValid: false, errorCode: 'tooManyWords' };
-  }
   const result = validateWord(input);
   if (!result.isValid) {
     return result;
   }
   const word = { text: result.value.text, target: input.target };
-  return otherWordIds.has(getListWordId(word))
-    ? { isValid: false, errorCode: 'duplicateWord' }
+  if (otherWordIds.has(getListWordId(word))) {
+    return { isValid: false, errorCode: 'duplicateWord' };
+  }
+  return otherWordIds.size >= MAX_USER_WORD_COUNT
+    ? { isValid: false, errorCode: 'tooManyWords' }
     : { isValid: true, value: word };
 }

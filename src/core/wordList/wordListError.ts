@@ -2,6 +2,7 @@ import { CodedError } from '../common/codedError';
 
 type WordListErrorCode =
   | 'tooLarge'
+  | 'tooManyWords'
   | 'notUtf8Text'
   | 'unbalancedQuote'
   | 'empty';

@@ -15,6 +15,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Rendered below the subtitle. */
   children?: ReactNode;
+  /** For a row with long text: keeps `leading` and `trailing` beside the title. */
+  isTopAligned?: boolean;
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isChecked?: boolean;
@@ -27,11 +29,13 @@ export function ListRow({
   leading,
   trailing,
   children,
+  isTopAligned,
   onPress,
   role = 'button',
   isChecked,
 }: ListRowProps): ReactElement {
   const palette = usePalette();
+  const rowStyle = [styles.row, isTopAligned && styles.topAligned];
   const content = (
     <>
       {leading}
@@ -48,7 +52,7 @@ export function ListRow({
     </>
   );
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Pressable
@@ -56,7 +60,7 @@ export function ListRow({
       aria-checked={isChecked}
       onPress={onPress}
       style={({ pressed }) => [
-        styles.row,
+        rowStyle,
         pressed && { backgroundColor: palette.surfacePressed },
       ]}
     >
@@ -72,7 +76,8 @@ const styles = StyleSheet.create({
     gap: 14,
     minHeight: 64,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
-  texts: { flex: 1, paddingVertical: spacing.xs },
+  topAligned: { alignItems: 'flex-start', paddingVertical: 12 },
+  texts: { flex: 1, alignSelf: 'center' },
 });

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
-import { Icon, type IconName } from '../../../../src/components/Icon';
-import { IconCircle } from '../../../../src/components/IconCircle';
-import type { AccentName } from '../../../../src/theme/colors';
+import { Icon } from '../../../../src/components/Icon';
 import { usePalette } from '../hooks/usePalette';
-import { ListRow, ROW_ICON_SIZE } from './ListRow';
-import type { ColorName } from './PhoneText';
+import { ListRow, type ListRowProps } from './ListRow';
+import { RowIcon, type RowIconProps } from './RowIcon';
 
-interface NavigationRowProps {
-  icon: IconName;
-  accent: AccentName;
-  title: string;
-  subtitle?: string;
-  subtitleColor?: ColorName;
+interface NavigationRowProps
+  extends RowIconProps,
+    Pick<ListRowProps, 'title' | 'subtitle' | 'subtitleColor'> {
   onPress: () => void;
 }
 
@@ -24,13 +19,7 @@ export function NavigationRow({
   return (
     <ListRow
       {...rowProps}
-      leading={
-        <IconCircle
-          name={icon}
-          size={ROW_ICON_SIZE}
-          color={palette.accents[accent]}
-        />
-      }
+      leading={<RowIcon icon={icon} accent={accent} />}
       trailing={
         <Icon name="chevron-right" size={22} color={palette.textSecondary} />
       }

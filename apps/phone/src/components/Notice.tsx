@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconCircle } from '../../../../src/components/IconCircle';
 import { spacing } from '../../../../src/theme/spacing';
-import { usePalette } from '../hooks/usePalette';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
-import { ListRow, ROW_ICON_SIZE } from './ListRow';
+import { ListRow } from './ListRow';
+import { RowIcon } from './RowIcon';
 import type { StateMessageProps } from './StateMessage';
 
 interface NoticeProps extends StateMessageProps {
@@ -27,19 +26,13 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <Card aria-live="polite">
       <ListRow
         title={title}
         subtitle={message}
-        leading={
-          <IconCircle
-            name={icon}
-            size={ROW_ICON_SIZE}
-            color={palette.accents[accent]}
-          />
-        }
+        leading={<RowIcon icon={icon} accent={accent} />}
+        isTopAligned
         trailing={
           onDismiss && (
             <IconButton

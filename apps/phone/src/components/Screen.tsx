@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { PhoneText } from './PhoneText';
 import { StorageNotice } from './StorageNotice';
 
+/** Like Android's nonlinear font scaling, this enlarges a title less than body text. */
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 interface ScreenProps {
   title: string;
   /** Replaces the Back button. */
@@ -60,7 +63,12 @@ export function Screen({
               onPress={navigation.goBack}
             />
           )}
-          <PhoneText role="heading" variant="title" style={styles.fill}>
+          <PhoneText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </PhoneText>
           {headerAction}
@@ -76,6 +84,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

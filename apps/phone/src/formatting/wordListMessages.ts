@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
-import { FileError } from '../../../../src/core/storage/fileStorage';
+import { isStorageFullError } from '../../../../src/core/storage/fileStorage';
 import type { SkipReason } from '../../../../src/core/wordList/importRows';
 import { MAX_WORD_LIST_BYTES } from '../../../../src/core/wordList/readWordListFile';
 import { WordListError } from '../../../../src/core/wordList/wordListError';
 import { formatFileSize } from '../../../../src/localization/formatters';
 import { formatValidationError } from '../../../../src/localization/validationMessages';
+import { joinDetails } from './details';
 import { formatTransferError } from './transferMessages';
 
 export function formatEntryCounts(
@@ -12,10 +13,10 @@ export function formatEntryCounts(
   aliasCount: number,
   t: TFunction,
 ): string {
-  return [
+  return joinDetails(
     t('common.wordCount', { count: wordCount }),
     t('common.aliasCount', { count: aliasCount }),
-  ].join(' · ');
+  );
 }
 
 export function formatEntryError(reason: SkipReason, t: TFunction): string {
@@ -34,15 +35,16 @@ export function formatEntryError(reason: SkipReason, t: TFunction): string {
 /** `error` comes from picking or reading a word list file. */
 export function formatFileError(error: unknown, t: TFunction): string {
   if (error instanceof WordListError) {
+    if (error.code === 'tooManyWords') {
+      return formatValidationError(error.code, t);
+    }
     return t(`phone.import.errors.${error.code}`, {
       limit: formatFileSize(MAX_WORD_LIST_BYTES, t),
       lineNumber: error.lineNumber,
     });
   }
-  const isStorageFull =
-    error instanceof FileError && error.code === 'storageFull';
   return formatTransferError(
-    isStorageFull ? 'phoneStorageFull' : 'unexpected',
+    isStorageFullError(error) ? 'phoneStorageFull' : 'unexpected',
     t,
   );
 }

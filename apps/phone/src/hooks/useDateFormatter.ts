@@ -4,7 +4,12 @@ import { usePhoneRuntime } from '../runtime/PhoneProvider';
 /** Returns a function that formats Unix time in milliseconds, as in "Yesterday, 18:42". */
 export function useDateFormatter(): (timestamp: number) => string {
   const { t, i18n } = useTranslation();
-  const { uses24HourClock } = usePhoneRuntime().services.deviceInfo;
+  const { uses24HourClock, languageTags } =
+    usePhoneRuntime().services.deviceInfo;
+  // The device's region decides between "12 December" and "December 12".
+  const locale =
+    languageTags.find(tag => tag.startsWith(`${i18n.language}-`)) ??
+    i18n.language;
   return timestamp => {
     const date = new Date(timestamp);
     const today = new Date();
@@ -13,8 +18,8 @@ export function useDateFormatter(): (timestamp: number) => string {
       today.getMonth(),
       today.getDate() - 1,
     );
-    const time = date.toLocaleTimeString(i18n.language, {
-      hour: 'numeric',
+    const time = date.toLocaleTimeString(locale, {
+      hour: uses24HourClock ? '2-digit' : 'numeric',
       minute: '2-digit',
       hourCycle: uses24HourClock ? 'h23' : 'h12',
     });
@@ -24,7 +29,7 @@ export function useDateFormatter(): (timestamp: number) => string {
     if (date.toDateString() === yesterday.toDateString()) {
       return t('phone.backup.yesterday', { time });
     }
-    const day = date.toLocaleDateString(i18n.language, {
+    const day = date.toLocaleDateString(locale, {
       day: 'numeric',
       month: 'long',
       year: date.getFullYear() === today.getFullYear() ? undefined : 'numeric',

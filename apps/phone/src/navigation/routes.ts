@@ -26,9 +26,11 @@ export type PhoneRoutes = {
   Import: undefined;
   Help: undefined;
   HelpArticle: {
+    help: Help;
     sectionId: HelpSectionId;
+    /** Every topic of the section. */
+    topicIds: readonly HelpTopicId[];
     topicId: HelpTopicId;
-    article: Help['articles'][HelpTopicId];
   };
   OnlineServices: undefined;
   EndpointForm: { service: ServiceName };

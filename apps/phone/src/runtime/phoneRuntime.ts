@@ -4,7 +4,7 @@ import type { PhoneCompanion } from '../../../../src/core/companion/phoneCompani
 import type { PhoneServices } from '../../../../src/core/device/services';
 import { createI18n } from '../../../../src/localization/createI18n';
 import { createPhoneStore, type PhoneStore } from '../store/phoneStore';
-import { removeSentEntries } from './removeSentEntries';
+import { startUnsentListSync } from './unsentListSync';
 
 export interface PhoneRuntime {
   services: PhoneServices;
@@ -23,8 +23,6 @@ export async function createPhoneRuntime(
     subscribe: store.subscribe,
   });
   const companion = await createPhoneCompanion(services);
-  for (const source of [store, companion.state]) {
-    source.subscribe(() => removeSentEntries(store, companion));
-  }
+  startUnsentListSync(store, companion);
   return { services, store, i18n, companion };
 }

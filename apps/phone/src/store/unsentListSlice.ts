@@ -6,6 +6,7 @@ import {
 } from '../../../../src/core/dictionary/aliases';
 import type { WordInput } from '../../../../src/core/dictionary/userWords';
 import {
+  countEntries,
   getListWordId,
   wordListSchema,
   type WordList,
@@ -47,6 +48,25 @@ function excludeEntries<Entry>(
   return entries.filter(entry => !excludedKeys.has(getKey(entry)));
 }
 
+function subtractList(list: WordList, excludedList: WordList): WordList {
+  return {
+    words: excludeEntries(list.words, excludedList.words, getListWordId),
+    aliases: excludeEntries(list.aliases, excludedList.aliases, getAliasKey),
+  };
+}
+
+/** An entry that `transfer` sends has since been edited or deleted. */
+export function isTransferOutdated({
+  words,
+  aliases,
+  transfer,
+}: UnsentList): boolean {
+  return (
+    transfer !== null &&
+    countEntries(subtractList(transfer.wordList, { words, aliases })) > 0
+  );
+}
+
 const initialState: UnsentList = { words: [], aliases: [], transfer: null };
 
 /**
@@ -85,9 +105,9 @@ export const unsentListSlice = createSlice({
       ).concat(aliases);
     },
     entriesRemoved(state, { payload }: PayloadAction<WordList>) {
-      const { words, aliases } = current(state);
-      state.words = excludeEntries(words, payload.words, getListWordId);
-      state.aliases = excludeEntries(aliases, payload.aliases, getAliasKey);
+      const { words, aliases } = subtractList(current(state), payload);
+      state.words = words;
+      state.aliases = aliases;
     },
     transferChanged(state, { payload }: PayloadAction<UnsentList['transfer']>) {
       state.transfer = payload;

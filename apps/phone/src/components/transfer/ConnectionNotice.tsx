@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isBluetoothReady } from '../../../../../src/core/link/bluetoothAccess';
+import { spacing } from '../../../../../src/theme/spacing';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import { usePhoneNavigation } from '../../navigation/routes';
 import { Notice } from '../Notice';
 import { BluetoothNotice } from './BluetoothNotice';
+import { PairAgainButton } from './PairAgainButton';
 
 /** Says why the watch is not connected. Renders nothing while it is. */
 export function ConnectionNotice(): ReactElement | null {
@@ -37,6 +40,16 @@ export function ConnectionNotice(): ReactElement | null {
       accent="amber"
       title={t('phone.connection.notConnected')}
       message={t('phone.connection.reconnectHint')}
-    />
+    >
+      <PairAgainButton style={styles.pairAgain} />
+    </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  pairAgain: {
+    alignSelf: 'flex-start',
+    marginStart: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+});

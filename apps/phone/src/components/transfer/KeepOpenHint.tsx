@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingTop: spacing.xs,
+    paddingHorizontal: spacing.md,
   },
 });

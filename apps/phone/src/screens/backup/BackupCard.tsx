@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconCircle } from '../../../../../src/components/IconCircle';
+import { Icon } from '../../../../../src/components/Icon';
 import type { BackupFile } from '../../../../../src/core/companion/phoneCompanion';
 import { spacing } from '../../../../../src/theme/spacing';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
-import { ListRow, ROW_ICON_SIZE } from '../../components/ListRow';
+import { ListRow } from '../../components/ListRow';
+import { RowIcon } from '../../components/RowIcon';
 import { JobRow } from '../../components/transfer/JobRow';
 import { formatEntryCounts } from '../../formatting/wordListMessages';
 import { useCompanionState } from '../../hooks/useCompanionState';
@@ -36,7 +37,7 @@ export function BackupCard({
   const { t } = useTranslation();
   const palette = usePalette();
   const formatDate = useDateFormatter();
-  const { jobs, watchName } = useCompanionState();
+  const { jobs } = useCompanionState();
   const restoreJob = jobs.find(
     job =>
       job.kind === 'restore' &&
@@ -49,12 +50,11 @@ export function BackupCard({
       <ListRow
         title={formatDate(backup.createdAt)}
         subtitle={`${backup.watchName} · ${counts}`}
-        leading={
-          <IconCircle
-            name="folder-zip-outline"
-            size={ROW_ICON_SIZE}
-            color={palette.accents.amber}
-          />
+        leading={<RowIcon icon="folder-zip-outline" accent="amber" />}
+        trailing={
+          !isExpanded && (
+            <Icon name="chevron-down" size={22} color={palette.textSecondary} />
+          )
         }
         onPress={isExpanded ? undefined : onExpand}
       />
@@ -70,7 +70,6 @@ export function BackupCard({
             variant="tonal"
             isCompact
             label={t('phone.backup.restore')}
-            isDisabled={watchName === null}
             onPress={onRestore}
             style={styles.restore}
           />

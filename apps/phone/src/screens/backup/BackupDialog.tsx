@@ -32,15 +32,13 @@ export function BackupDialog({
   }
 
   function deleteBackup(backupId: string): void {
-    companion
-      .deleteBackup(backupId)
-      .then(closeDialog, () =>
-        onChange({
-          kind: 'error',
-          title: t('phone.backup.deleteFailed'),
-          errorCode: 'unexpected',
-        }),
-      );
+    companion.deleteBackup(backupId).then(closeDialog, () =>
+      onChange({
+        kind: 'error',
+        title: t('phone.backup.deleteFailed'),
+        errorCode: 'unexpected',
+      }),
+    );
   }
 
   switch (state.kind) {

@@ -5,6 +5,7 @@ import { MAX_BACKUP_BYTES } from '../../../../../src/core/backup/backupArchive';
 import {
   pressOnPhone,
   renderPairedPhoneApp,
+  renderPhoneApp,
 } from '../../../../../test/support/phoneApp';
 
 const BACKUP = readFileSync('test/fixtures/backup-v1.zip');
@@ -29,6 +30,16 @@ test('lists a downloaded backup with its date', async () => {
   await pressOnPhone('Backup', 'Download dictionary from watch');
 
   expect(screen.getByText('Today, 18:42')).toBeOnTheScreen();
+});
+
+test("formats a date for the device's region", async () => {
+  jest.setSystemTime(new Date(2027, 5, 1));
+  const { phone } = await renderPhoneApp({ languageTags: ['en-GB'] });
+  phone.filesToPick.push({ name: 'backup.zip', bytes: BACKUP });
+
+  await pressOnPhone('Backup', 'Import a backup file');
+
+  expect(screen.getByText(/^\d January, /)).toBeOnTheScreen();
 });
 
 test('lists an imported backup with its contents', async () => {

@@ -1,17 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackupFile } from '../../../../../src/core/companion/phoneCompanion';
-import type { TransferErrorCode } from '../../../../../src/core/transfer/transferJob';
+import {
+  isJobActive,
+  type TransferErrorCode,
+} from '../../../../../src/core/transfer/transferJob';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StateMessage } from '../../components/StateMessage';
 import { ConnectionNotice } from '../../components/transfer/ConnectionNotice';
-import { isJobActive } from '../../components/transfer/JobRow';
 import { KeepOpenHint } from '../../components/transfer/KeepOpenHint';
 import { MergeSummaryDialog } from '../../components/transfer/MergeSummaryDialog';
 import { useCompanionState } from '../../hooks/useCompanionState';
+import { usePairingGuard } from '../../hooks/usePairingGuard';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
 import { BackupCard } from './BackupCard';
 import { BackupDialog, type BackupDialogState } from './BackupDialog';
@@ -21,6 +24,7 @@ export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const { companion, services } = usePhoneRuntime();
   const { backups, jobs } = useCompanionState();
+  const runIfPaired = usePairingGuard();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [dialogState, setDialogState] = useState<BackupDialogState | null>(
     null,
@@ -38,6 +42,11 @@ export function BackupScreen(): ReactElement {
     errorCode: TransferErrorCode = 'unexpected',
   ): void {
     setDialogState({ kind: 'error', title, errorCode });
+  }
+
+  function downloadBackup(): void {
+    setSelectedId(null);
+    companion.downloadBackup();
   }
 
   function shareBackup({ path }: BackupFile): void {
@@ -83,12 +92,7 @@ export function BackupScreen(): ReactElement {
     >
       <ScrollContent>
         <ConnectionNotice />
-        <DownloadCard
-          onDownload={() => {
-            setSelectedId(null);
-            companion.downloadBackup();
-          }}
-        />
+        <DownloadCard onDownload={() => runIfPaired(downloadBackup)} />
         {backups.length > 0 ? (
           <SectionTitle title={t('phone.backup.listTitle')} />
         ) : (
@@ -106,7 +110,9 @@ export function BackupScreen(): ReactElement {
             isExpanded={backup === expandedBackup}
             onExpand={() => setSelectedId(backup.id)}
             onRestore={() =>
-              setDialogState({ kind: 'restore', backupId: backup.id })
+              runIfPaired(() =>
+                setDialogState({ kind: 'restore', backupId: backup.id }),
+              )
             }
             onShare={() => shareBackup(backup)}
             onDelete={() =>

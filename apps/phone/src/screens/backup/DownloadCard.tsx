@@ -18,7 +18,7 @@ interface DownloadCardProps {
 export function DownloadCard({ onDownload }: DownloadCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { jobs, watchName } = useCompanionState();
+  const { jobs } = useCompanionState();
   const job = jobs.find(
     ({ kind, state }) => kind === 'backup' && state !== 'done',
   );
@@ -42,7 +42,6 @@ export function DownloadCard({ onDownload }: DownloadCardProps): ReactElement {
       ) : (
         <Button
           label={t('phone.backup.download')}
-          isDisabled={watchName === null}
           onPress={onDownload}
           style={styles.button}
         />

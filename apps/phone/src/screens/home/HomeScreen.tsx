@@ -2,25 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../../../../src/components/Logo';
-import { LANGUAGE_CODES } from '../../../../../src/core/languages/languageCodes';
 import { getLanguage } from '../../../../../src/core/languages/languages';
-import { countEntries } from '../../../../../src/core/wordList/wordList';
 import { spacing } from '../../../../../src/theme/spacing';
 import { NavigationRow } from '../../components/NavigationRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useCompanionState } from '../../hooks/useCompanionState';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneSelector } from '../../store/hooks';
+import { FeatureRows } from './FeatureRows';
 import { WatchCard } from './WatchCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const formatDate = useDateFormatter();
-  const { watchName, installedLanguages, backups } = useCompanionState();
-  const unsentCount = usePhoneSelector(state => countEntries(state.unsentList));
   const uiLanguage = usePhoneSelector(state => state.preferences.uiLanguage);
   return (
     <Screen
@@ -33,51 +27,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     >
       <ScrollContent>
         <WatchCard />
-        <RowGroup>
-          <NavigationRow
-            icon="web"
-            accent="blue"
-            title={t('phone.packs.title')}
-            subtitle={
-              watchName === null
-                ? t('phone.home.packsHint')
-                : t('phone.home.installedCount', {
-                    installed: installedLanguages.length,
-                    total: LANGUAGE_CODES.length,
-                  })
-            }
-            onPress={() => navigation.navigate('LanguagePacks')}
-          />
-          <NavigationRow
-            icon="book-open-variant"
-            accent="green"
-            title={t('phone.words.title')}
-            subtitle={
-              unsentCount > 0
-                ? t('phone.home.unsentCount', { total: unsentCount })
-                : t('phone.home.wordsHint')
-            }
-            onPress={() => navigation.navigate('Words', { kind: 'words' })}
-          />
-          <NavigationRow
-            icon="backup-restore"
-            accent="amber"
-            title={t('phone.backup.title')}
-            subtitle={
-              backups.length > 0
-                ? formatDate(backups[0].createdAt)
-                : t('phone.home.noBackup')
-            }
-            onPress={() => navigation.navigate('Backup')}
-          />
-          <NavigationRow
-            icon="cloud-outline"
-            accent="violet"
-            title={t('online.title')}
-            subtitle={t('online.phone.homeHint')}
-            onPress={() => navigation.navigate('OnlineServices')}
-          />
-        </RowGroup>
+        <FeatureRows />
         <RowGroup>
           <NavigationRow
             icon="earth"

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { NO_INTERACTION } from '../../../../../src/components/keyboard/keyboardInteraction';
@@ -18,14 +18,19 @@ const LAYOUT = computeKeyboardLayout({
 });
 
 /** The watch's own keyboard view, typing one word when it appears and on each press. */
-export function KeyboardPreview(): ReactElement {
+export const KeyboardPreview = memo(function KeyboardPreview(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [frameIndex, setFrameIndex] = useState(0);
   const { snapshot, pressedKeys } = TYPING_FRAMES[frameIndex];
-  const interaction = useMemo(
-    () => ({ ...NO_INTERACTION, pressedKeys: createObservable(pressedKeys) }),
-    [pressedKeys],
+  const [interaction] = useState(() => ({
+    ...NO_INTERACTION,
+    pressedKeys: createObservable(pressedKeys),
+  }));
+
+  useEffect(
+    () => interaction.pressedKeys.setValue(pressedKeys),
+    [interaction, pressedKeys],
   );
 
   useEffect(() => {
@@ -56,7 +61,7 @@ export function KeyboardPreview(): ReactElement {
       </WatchFace>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keyboard: { pointerEvents: 'none' },

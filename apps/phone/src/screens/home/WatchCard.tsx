@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../../../src/components/Icon';
-import { toTint } from '../../../../../src/theme/colors';
+import { isBluetoothReady } from '../../../../../src/core/link/bluetoothAccess';
 import { spacing } from '../../../../../src/theme/spacing';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConnectionBadge } from '../../components/ConnectionBadge';
 import { PhoneText } from '../../components/PhoneText';
+import { BluetoothNotice } from '../../components/transfer/BluetoothNotice';
+import { PairAgainButton } from '../../components/transfer/PairAgainButton';
 import { useCompanionState } from '../../hooks/useCompanionState';
-import { usePalette } from '../../hooks/usePalette';
 import { usePhoneNavigation } from '../../navigation/routes';
 import { KeyboardPreview } from './KeyboardPreview';
 
@@ -34,15 +35,8 @@ function Welcome(): ReactElement {
 }
 
 function WatchStatus(): ReactElement {
-  const { t } = useTranslation();
-  const palette = usePalette();
   const navigation = usePhoneNavigation();
-  const { watchName, pairingState } = useCompanionState();
-  const isConnected = pairingState === 'paired';
-  const color = isConnected ? 'success' : 'textSecondary';
-  const fill = isConnected
-    ? toTint(palette.accents.green)
-    : palette.surfaceMuted;
+  const { watchName } = useCompanionState();
   return (
     <Pressable
       role="button"
@@ -52,43 +46,40 @@ function WatchStatus(): ReactElement {
       <PhoneText variant="heading" isCentered>
         {watchName}
       </PhoneText>
-      <View style={[styles.status, { backgroundColor: fill }]}>
-        <Icon
-          name={isConnected ? 'bluetooth' : 'bluetooth-off'}
-          size={16}
-          color={palette[color]}
-        />
-        <PhoneText variant="smallLabel" color={color}>
-          {isConnected
-            ? t('phone.connection.connected')
-            : t('phone.connection.notConnected')}
-        </PhoneText>
-        <Icon name="chevron-right" size={16} color={palette[color]} />
-      </View>
+      <ConnectionBadge hasChevron />
     </Pressable>
   );
 }
 
-export function WatchCard(): ReactElement {
-  const { watchName } = useCompanionState();
+function ReconnectionHint(): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Card isPadded>
-      <KeyboardPreview />
-      {watchName === null ? <Welcome /> : <WatchStatus />}
-    </Card>
+    <View style={styles.hint}>
+      <PhoneText variant="secondary" color="textSecondary" isCentered>
+        {t('phone.connection.reconnectHint')}
+      </PhoneText>
+      <PairAgainButton />
+    </View>
+  );
+}
+
+export function WatchCard(): ReactElement {
+  const state = useCompanionState();
+  const isLost = state.pairingState === 'lost';
+  return (
+    <>
+      <Card isPadded>
+        <KeyboardPreview />
+        {state.watchName === null ? <Welcome /> : <WatchStatus />}
+        {isLost && isBluetoothReady(state) && <ReconnectionHint />}
+      </Card>
+      {isLost && !isBluetoothReady(state) && <BluetoothNotice />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   texts: { gap: 6 },
   pressed: { opacity: 0.6 },
-  status: {
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: 20,
-  },
+  hint: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

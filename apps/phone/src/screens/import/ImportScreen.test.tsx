@@ -8,10 +8,18 @@ import {
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
+function createFile(lineCount: number, formatLine: (index: number) => string) {
+  const lines = Array.from({ length: lineCount }, (_, index) =>
+    formatLine(index),
+  );
+  return Buffer.from(lines.join('\n'));
+}
+
 async function chooseFile(bytes: Uint8Array) {
   const { phone } = await renderPhoneApp();
   phone.filesToPick.push({ name: 'words.csv', bytes });
   await pressOnPhone('Words and aliases', 'Import', 'Choose a file');
+  return phone;
 }
 
 test('names a skipped line and its reason', async () => {
@@ -35,9 +43,17 @@ test.each([
   },
 );
 
+test('offers another file if one has nothing to add', async () => {
+  const phone = await chooseFile(Buffer.from('ice cream'));
+  phone.filesToPick.push({ name: 'other.csv', bytes: Buffer.from('tea') });
+
+  await pressOnPhone('Choose a file');
+
+  expect(screen.getByText('other.csv')).toBeOnTheScreen();
+});
+
 test('renders only the first rows of a long list', async () => {
-  const words = Array.from({ length: 2000 }, (_, index) => `word${index}`);
-  await chooseFile(Buffer.from(words.join('\n')));
+  await chooseFile(createFile(2000, index => `word${index}`));
 
   await pressOnPhone('Add to list');
 
@@ -47,6 +63,8 @@ test('renders only the first rows of a long list', async () => {
 test.each([
   [/isn’t UTF-8 text\. Save it again/, Buffer.from('café', 'latin1')],
   [/up to 2 MB/, new Uint8Array(MAX_WORD_LIST_BYTES + 1)],
+  [/up to 20,000 words/, Buffer.from('a\n'.repeat(100_000))],
+  [/up to 2,000 aliases/, createFile(2001, index => `a${index},text`)],
   [/quotation mark on line 2/, Buffer.from('tea\n"milk')],
 ])('refuses a file with the message %s', async (expectedMessage, bytes) => {
   await chooseFile(bytes);

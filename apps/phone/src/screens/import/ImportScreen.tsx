@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Row } from '../../../../../src/core/wordList/parseRows';
 import { readWordListFile } from '../../../../../src/core/wordList/readWordListFile';
 import { spacing } from '../../../../../src/theme/spacing';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { PhoneText } from '../../components/PhoneText';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -12,12 +12,13 @@ import { StateCard } from '../../components/StateCard';
 import { formatFileError } from '../../formatting/wordListMessages';
 import { usePalette } from '../../hooks/usePalette';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
-import { ImportSummary, type ImportSummaryProps } from './ImportSummary';
+import { RefusalNotice } from './ImportNotice';
+import { ImportSummary } from './ImportSummary';
 
 type ImportState =
   | { status: 'idle' | 'reading' }
   | { status: 'failed'; error: unknown }
-  | { status: 'read'; file: ImportSummaryProps };
+  | { status: 'read'; fileName: string; rows: Row[] };
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function ImportScreen(): ReactElement {
       const file = await fileExchange.pickFile('text');
       if (file) {
         const rows = await readWordListFile(file, fileStorage);
-        setState({ status: 'read', file: { fileName: file.name, rows } });
+        setState({ status: 'read', fileName: file.name, rows });
       } else {
         setState({ status: 'idle' });
       }
@@ -41,7 +42,13 @@ export function ImportScreen(): ReactElement {
   }
 
   if (state.status === 'read') {
-    return <ImportSummary {...state.file} />;
+    return (
+      <ImportSummary
+        fileName={state.fileName}
+        rows={state.rows}
+        onChooseFile={chooseFile}
+      />
+    );
   }
   return (
     <Screen
@@ -56,12 +63,7 @@ export function ImportScreen(): ReactElement {
     >
       <ScrollContent>
         {state.status === 'failed' && (
-          <Notice
-            icon="alert-circle-outline"
-            accent="red"
-            title={t('phone.import.failed')}
-            message={formatFileError(state.error, t)}
-          />
+          <RefusalNotice message={formatFileError(state.error, t)} />
         )}
         <StateCard
           icon="file-delimited-outline"

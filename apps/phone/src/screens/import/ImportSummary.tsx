@@ -13,22 +13,19 @@ import { findColumnAmbiguity } from '../../../../../src/core/wordList/rowEntries
 import { countEntries } from '../../../../../src/core/wordList/wordList';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { PhoneText } from '../../components/PhoneText';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { TargetDialog, TargetRow } from '../../components/TargetPicker';
 import { VirtualRowList } from '../../components/VirtualRowList';
-import {
-  formatEntryCounts,
-  formatEntryError,
-} from '../../formatting/wordListMessages';
+import { formatEntryError } from '../../formatting/wordListMessages';
 import { usePhoneNavigation } from '../../navigation/routes';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
 import { entriesAdded } from '../../store/unsentListSlice';
-import { TargetDialog, TargetRow } from '../words/TargetPicker';
+import { ImportNotice } from './ImportNotice';
 
 const MAX_EXCERPT_LENGTH = 48;
+const NO_ENTRIES = { wordList: { words: [], aliases: [] }, skippedLines: [] };
 
 function formatExcerpt(row: Row): string {
   const text = listFilledCells(row).join(', ');
@@ -37,15 +34,17 @@ function formatExcerpt(row: Row): string {
     : text;
 }
 
-export interface ImportSummaryProps {
+interface ImportSummaryProps {
   fileName: string;
   rows: readonly Row[];
+  onChooseFile: () => void;
 }
 
 /** Shows what a file would add and which lines it would skip, before anything changes. */
 export function ImportSummary({
   fileName,
   rows,
+  onChooseFile,
 }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = usePhoneNavigation();
@@ -56,7 +55,7 @@ export function ImportSummary({
   );
   const [target, setTarget] = useState<WordTarget>('personal');
   const [isPickingTarget, setIsPickingTarget] = useState(false);
-  const { wordList, skippedLines, hasIgnoredCells } = useMemo(
+  const result = useMemo(
     () =>
       importRows(rows, {
         target,
@@ -66,12 +65,13 @@ export function ImportSummary({
       }),
     [rows, target, columnMode, store],
   );
-  const { words, aliases } = wordList;
-  const isEmpty = countEntries(wordList) === 0;
+  const { wordList, skippedLines } = result.isValid ? result.value : NO_ENTRIES;
 
   function addEntries(): void {
     store.dispatch(entriesAdded(wordList));
-    navigation.popTo('Words', { kind: words.length > 0 ? 'words' : 'aliases' });
+    navigation.popTo('Words', {
+      kind: wordList.words.length > 0 ? 'words' : 'aliases',
+    });
   }
 
   function renderSkippedLine(line: SkippedLine): ReactElement {
@@ -90,11 +90,11 @@ export function ImportSummary({
     <Screen
       title={t('phone.import.title')}
       footer={
-        <Button
-          label={t('phone.import.confirm')}
-          isDisabled={isEmpty}
-          onPress={addEntries}
-        />
+        countEntries(wordList) > 0 ? (
+          <Button label={t('phone.import.confirm')} onPress={addEntries} />
+        ) : (
+          <Button label={t('phone.import.chooseFile')} onPress={onChooseFile} />
+        )
       }
       dialog={
         isPickingTarget && (
@@ -111,23 +111,10 @@ export function ImportSummary({
         getKey={(_, index) => String(index)}
         renderRow={renderSkippedLine}
       >
-        <Notice
-          icon={isEmpty ? 'file-alert-outline' : 'file-check-outline'}
-          accent={isEmpty ? 'amber' : 'green'}
-          title={
-            isEmpty
-              ? t('phone.import.nothingToAdd')
-              : formatEntryCounts(words.length, aliases.length, t)
-          }
-          message={fileName}
-        >
-          {hasIgnoredCells && (
-            <PhoneText variant="secondary" color="textSecondary">
-              {t('phone.import.ignoredColumns')}
-            </PhoneText>
-          )}
-        </Notice>
-        <TargetRow target={target} onPress={() => setIsPickingTarget(true)} />
+        <ImportNotice fileName={fileName} result={result} />
+        {result.isValid && (
+          <TargetRow target={target} onPress={() => setIsPickingTarget(true)} />
+        )}
         {ambiguity && (
           <>
             <SectionTitle

@@ -10,12 +10,15 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/routes';
+import { HelpTopicList } from './HelpTopicList';
 
 export function HelpArticleScreen({
+  navigation,
   route,
 }: ScreenProps<'HelpArticle'>): ReactElement {
   const palette = usePalette();
-  const { sectionId, topicId, article } = route.params;
+  const { help, sectionId, topicIds, topicId } = route.params;
+  const article = help.articles[topicId];
   return (
     <Screen title={article.title}>
       <ScrollContent>
@@ -29,6 +32,17 @@ export function HelpArticleScreen({
             <PhoneText key={paragraph}>{paragraph}</PhoneText>
           ))}
         </Card>
+        <HelpTopicList
+          help={help}
+          sectionId={sectionId}
+          topicIds={topicIds.filter(otherId => otherId !== topicId)}
+          onSelect={otherId =>
+            navigation.replace('HelpArticle', {
+              ...route.params,
+              topicId: otherId,
+            })
+          }
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,48 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import {
-  HELP_SECTION_ACCENTS,
-  HELP_TOPIC_ICONS,
-} from '../../../../../src/components/helpIcons';
 import { HELP_SECTIONS } from '../../../../../src/core/help/helpTopics';
 import type { Help } from '../../../../../src/core/help/loadHelp';
 import { useHelp } from '../../../../../src/hooks/useHelp';
 import { Button } from '../../components/Button';
-import { NavigationRow } from '../../components/NavigationRow';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StateCard } from '../../components/StateCard';
 import { usePalette } from '../../hooks/usePalette';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+import { HelpTopicList } from './HelpTopicList';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const help = useHelp(usePhoneRuntime().services.fileStorage);
 
-  function renderSections({ sections, articles }: Help): ReactElement[] {
-    return HELP_SECTIONS.map(({ id: sectionId, topicIds }) => (
-      <RowGroup key={sectionId} title={sections[sectionId]}>
-        {topicIds.map(topicId => (
-          <NavigationRow
-            key={topicId}
-            icon={HELP_TOPIC_ICONS[topicId]}
-            accent={HELP_SECTION_ACCENTS[sectionId]}
-            title={articles[topicId].title}
-            onPress={() =>
-              navigation.navigate('HelpArticle', {
-                sectionId,
-                topicId,
-                article: articles[topicId],
-              })
-            }
-          />
-        ))}
-      </RowGroup>
-    ));
+  function renderSections(loadedHelp: Help): ReactElement[] {
+    return HELP_SECTIONS.map(({ id: sectionId, topicIds }) => {
+      const section = { help: loadedHelp, sectionId, topicIds };
+      return (
+        <HelpTopicList
+          key={sectionId}
+          {...section}
+          onSelect={topicId =>
+            navigation.navigate('HelpArticle', { ...section, topicId })
+          }
+        />
+      );
+    });
   }
 
   return (

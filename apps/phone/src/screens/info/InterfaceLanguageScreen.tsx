@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../../../../src/components/IconCircle';
 import { getLanguage } from '../../../../../src/core/languages/languages';
 import { useLanguageList } from '../../../../../src/hooks/useLanguageList';
 import { resolveUiLanguage } from '../../../../../src/localization/resolveUiLanguage';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { LanguageBadge } from '../../components/LanguageBadge';
-import { ROW_ICON_SIZE } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { RowIcon } from '../../components/RowIcon';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { usePalette } from '../../hooks/usePalette';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
 import { usePhoneDispatch, usePhoneSelector } from '../../store/hooks';
 import { uiLanguageSelected } from '../../store/preferencesSlice';
 
 export function InterfaceLanguageScreen(): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const dispatch = usePhoneDispatch();
   const { fileStorage, deviceInfo } = usePhoneRuntime().services;
   const languages = useLanguageList(fileStorage);
@@ -32,13 +29,7 @@ export function InterfaceLanguageScreen(): ReactElement {
             role="radio"
             title={t('phone.language.device')}
             subtitle={getLanguage(deviceLanguage).name}
-            leading={
-              <IconCircle
-                name="cellphone"
-                size={ROW_ICON_SIZE}
-                color={palette.accents.violet}
-              />
-            }
+            leading={<RowIcon icon="cellphone" accent="violet" />}
             isChecked={uiLanguage === null}
             onPress={() => dispatch(uiLanguageSelected(null))}
           />

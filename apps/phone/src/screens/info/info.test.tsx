@@ -16,6 +16,14 @@ test('opens a help article', async () => {
   expect(screen.getByText(/6-digit code/)).toBeOnTheScreen();
 });
 
+test('opens another article of the section from an article', async () => {
+  await renderPhoneApp();
+
+  await pressOnPhone('Help', 'Install from phone', 'Pairing');
+
+  expect(screen.getByText(/6-digit code/)).toBeOnTheScreen();
+});
+
 test('shows the version in About', async () => {
   const { phone } = await renderPhoneApp();
 

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_ENDPOINTS } from '../../../../../dev/fakes/sampleEndpoints';
+import { waitForTransition } from '../../../../../test/support/fakeTime';
 import {
   pressOnPhone,
   renderPairedPhoneApp,
   renderPhoneApp,
   typeOnPhone,
 } from '../../../../../test/support/phoneApp';
-import { waitForTransition } from '../../../../../test/support/watchApp';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const ENDPOINT = SAMPLE_ENDPOINTS.translation;
 const SAVE_LABEL = 'Save and send to watch';

@@ -2,6 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toSearchTerms } from '../../../../../src/core/common/searchTerms';
 import {
+  findPackJob,
+  isJobActive,
+} from '../../../../../src/core/transfer/transferJob';
+import {
   useLanguageList,
   type LanguageListItem,
 } from '../../../../../src/hooks/useLanguageList';
@@ -11,11 +15,10 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { StateMessage } from '../../components/StateMessage';
 import { ConnectionNotice } from '../../components/transfer/ConnectionNotice';
-import { isJobActive } from '../../components/transfer/JobRow';
 import { KeepOpenHint } from '../../components/transfer/KeepOpenHint';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
-import { findPackJob, PackRow } from './PackRow';
+import { PackRow } from './PackRow';
 
 function searchLanguages(
   languages: LanguageListItem[],
@@ -40,20 +43,19 @@ export function LanguagePacksScreen(): ReactElement {
     ...matches.filter(({ code }) => !findPackJob(initialJobs, code)),
   ];
 
-  function renderRows({
-    isInstalled,
-  }: {
-    isInstalled: boolean;
-  }): ReactElement[] {
-    return languages
-      .filter(({ code }) => installedLanguages.includes(code) === isInstalled)
-      .map(language => (
-        <PackRow
-          key={language.code}
-          language={language}
-          isInstalled={isInstalled}
-        />
-      ));
+  function isInstalled({ code }: LanguageListItem): boolean {
+    return installedLanguages.includes(code);
+  }
+
+  function renderRow(language: LanguageListItem): ReactElement {
+    return (
+      <PackRow
+        key={language.code}
+        language={language}
+        isInstalled={isInstalled(language)}
+        job={findPackJob(jobs, language.code)}
+      />
+    );
   }
 
   return (
@@ -69,10 +71,10 @@ export function LanguagePacksScreen(): ReactElement {
           onChange={setQuery}
         />
         <RowGroup title={t('phone.packs.installedSection')}>
-          {renderRows({ isInstalled: true })}
+          {languages.filter(isInstalled).map(renderRow)}
         </RowGroup>
         <RowGroup title={t('phone.packs.availableSection')}>
-          {renderRows({ isInstalled: false })}
+          {languages.filter(language => !isInstalled(language)).map(renderRow)}
         </RowGroup>
         {languages.length === 0 && (
           <StateMessage

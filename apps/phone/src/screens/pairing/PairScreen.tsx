@@ -8,12 +8,12 @@ import { Card } from '../../components/Card';
 import { PhoneText } from '../../components/PhoneText';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StateCard } from '../../components/StateCard';
 import { BluetoothNotice } from '../../components/transfer/BluetoothNotice';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
 import { CodeInput } from './CodeInput';
+import { PairedWatchCard } from './PairedWatchCard';
 import { PairingInstructions } from './PairingInstructions';
 
 export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactElement {
@@ -49,9 +49,7 @@ export function PairScreen({ navigation }: ScreenProps<'Pair'>): ReactElement {
         footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
       >
         <ScrollContent>
-          <StateCard
-            icon="check"
-            accent="green"
+          <PairedWatchCard
             title={t('phone.pair.success', {
               watchName: companionState.watchName,
             })}

@@ -1,30 +1,33 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isBluetoothReady } from '../../../../../src/core/link/bluetoothAccess';
 import { Dialog } from '../../components/Dialog';
 import { ErrorDialog } from '../../components/ErrorDialog';
 import { NavigationRow } from '../../components/NavigationRow';
-import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { BluetoothNotice } from '../../components/transfer/BluetoothNotice';
 import { ConnectionNotice } from '../../components/transfer/ConnectionNotice';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+import { PairedWatchCard } from './PairedWatchCard';
 
 export function WatchScreen({
   navigation,
 }: ScreenProps<'Watch'>): ReactElement {
   const { t } = useTranslation();
   const { companion } = usePhoneRuntime();
-  const { watchName, pairingState } = useCompanionState();
-  const [openDialog, setOpenDialog] = useState<'confirmation' | 'error' | null>(
+  const state = useCompanionState();
+  const { watchName, pairingState } = state;
+  const [dialogName, setDialogName] = useState<'confirmation' | 'error' | null>(
     null,
   );
-  const closeDialog = (): void => setOpenDialog(null);
+  const closeDialog = (): void => setDialogName(null);
 
   function unpairWatch(): void {
-    companion.unpair().then(closeDialog, () => setOpenDialog('error'));
+    companion.unpair().then(closeDialog, () => setDialogName('error'));
   }
 
   const dialogs = {
@@ -53,36 +56,39 @@ export function WatchScreen({
 
   return (
     <Screen
-      title={watchName ?? t('phone.watch.title')}
-      dialog={openDialog && dialogs[openDialog]}
+      title={t('phone.watch.title')}
+      dialog={dialogName && dialogs[dialogName]}
     >
       <ScrollContent>
-        {pairingState === 'paired' ? (
-          <Notice
-            icon="bluetooth"
-            accent="green"
-            title={t('phone.connection.connected')}
-            message={t('phone.connection.keepOpen')}
-          />
-        ) : (
+        {watchName === null ? (
           <ConnectionNotice />
-        )}
-        {watchName !== null && (
-          <RowGroup>
-            <NavigationRow
-              icon="watch"
-              accent="blue"
-              title={t('phone.watch.pairNew')}
-              subtitle={t('phone.watch.pairNewHint')}
-              onPress={() => navigation.navigate('Pair')}
+        ) : (
+          <>
+            {!isBluetoothReady(state) && <BluetoothNotice />}
+            <PairedWatchCard
+              title={watchName}
+              message={
+                pairingState === 'paired'
+                  ? t('phone.connection.keepOpen')
+                  : t('phone.connection.reconnectHint')
+              }
             />
-            <NavigationRow
-              icon="link-variant-off"
-              accent="red"
-              title={t('phone.watch.unpair')}
-              onPress={() => setOpenDialog('confirmation')}
-            />
-          </RowGroup>
+            <RowGroup>
+              <NavigationRow
+                icon="watch"
+                accent="blue"
+                title={t('phone.watch.pairNew')}
+                subtitle={t('phone.watch.pairNewHint')}
+                onPress={() => navigation.navigate('Pair')}
+              />
+              <NavigationRow
+                icon="link-variant-off"
+                accent="red"
+                title={t('phone.watch.unpair')}
+                onPress={() => setDialogName('confirmation')}
+              />
+            </RowGroup>
+          </>
         )}
       </ScrollContent>
     </Screen>

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createDeviceConditions } from '../../../../../dev/fakes/deviceConditions';
-import { advanceLinkTime } from '../../../../../test/support/companionScreens';
+import { advanceTime } from '../../../../../test/support/fakeTime';
 import {
   pressOnPhone,
   renderPairedPhoneApp,
@@ -8,7 +8,10 @@ import {
   submitPairingCode,
   typeOnPhone,
 } from '../../../../../test/support/phoneApp';
-import { getWrongCode } from '../../../../../test/support/testCompanions';
+import {
+  getWrongCode,
+  startWatch,
+} from '../../../../../test/support/testCompanions';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -67,7 +70,7 @@ test('reports a watch that is out of range', async () => {
   transports.setInRange(false);
 
   await submitPairingCode(code.digits);
-  await advanceLinkTime(60_000);
+  await advanceTime(60_000);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/No watch found/);
 });
@@ -101,6 +104,35 @@ test('opens the system settings for a blocked permission', async () => {
   await pressOnPhone('Pair your watch', 'Allow', 'Open settings');
 
   expect(phone.counters.appSettingsOpenCount).toBe(1);
+});
+
+test.each([
+  ['Language packs', 'Install Polski'],
+  ['Backup', 'Download dictionary from watch'],
+])('in %s, %s opens Pair while no watch is paired', async (section, label) => {
+  await renderPhoneApp();
+
+  await pressOnPhone(section, label);
+
+  expect(screen.getByLabelText('Pairing code')).toBeOnTheScreen();
+});
+
+test('pairs with a reinstalled watch from Backup', async () => {
+  const { transports } = await renderPairedPhoneApp();
+  const watch = await act(() => startWatch(transports));
+
+  await pressOnPhone('Backup', 'Pair again');
+  await submitPairingCode(watch.companion.startPairing().digits);
+
+  expect(screen.getByText('Paired with Pixel Watch 3')).toBeOnTheScreen();
+});
+
+test('says on Home that Bluetooth is off', async () => {
+  const { transports } = await renderPairedPhoneApp();
+
+  await act(async () => transports.setBluetoothState('phone', 'off'));
+
+  expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
 });
 
 test('unpairs after a confirmation', async () => {

@@ -8,12 +8,12 @@ import {
 } from '../../../../../src/core/wordList/wordList';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
+import { TargetDialog, TargetRow } from '../../components/TargetPicker';
 import { TextField } from '../../components/TextField';
 import { formatEntryError } from '../../formatting/wordListMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneDispatch, usePhoneSelector } from '../../store/hooks';
 import { wordSaved } from '../../store/unsentListSlice';
-import { TargetDialog, TargetRow } from './TargetPicker';
 
 export function WordFormScreen({
   route,

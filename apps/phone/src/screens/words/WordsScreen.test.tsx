@@ -7,6 +7,7 @@ import {
   typeOnPhone,
 } from '../../../../../test/support/phoneApp';
 import { waitForReconnection } from '../../../../../test/support/testCompanions';
+import { wordSaved } from '../../store/unsentListSlice';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -26,9 +27,19 @@ async function addAlias(trigger: string, replacement: string) {
 
 async function renderListWithWord() {
   const devices = await renderPairedPhoneApp();
+  const entry = { text: 'parkrun', target: 'personal' };
+  await act(async () =>
+    devices.phone.runtime.store.dispatch(wordSaved({ entry })),
+  );
   await pressOnPhone('Words and aliases');
-  await addWord('parkrun');
   return devices;
+}
+
+async function reconnectWatch(transports) {
+  await act(async () => {
+    transports.setInRange(true);
+    await waitForReconnection();
+  });
 }
 
 test('sends a word to the chosen dictionary', async () => {
@@ -60,10 +71,7 @@ test('removes only the entries that were sent', async () => {
   await pressOnPhone('Send to watch');
   await addWord('hangry');
 
-  await act(async () => {
-    transports.setInRange(true);
-    await waitForReconnection();
-  });
+  await reconnectWatch(transports);
   await pressOnPhone('Done');
 
   expect(screen.queryByText('parkrun')).toBeNull();
@@ -77,6 +85,16 @@ test('keeps the entries of a cancelled transfer', async () => {
   await pressOnPhone('Send to watch', 'Cancel: Send to watch');
 
   expect(screen.getByText('parkrun')).toBeOnTheScreen();
+});
+
+test('does not send a word that was deleted while it waited', async () => {
+  const { transports, watch } = await renderListWithWord();
+  await act(async () => transports.setInRange(false));
+
+  await pressOnPhone('Send to watch', 'Delete parkrun');
+  await reconnectWatch(transports);
+
+  expect(selectUserWords(watch.store.getState())).toEqual([]);
 });
 
 test('keeps unsent entries after a restart', async () => {

@@ -1,6 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TransferErrorCode } from '../../../../../src/core/transfer/transferJob';
+import {
+  isEntriesJob,
+  type TransferErrorCode,
+} from '../../../../../src/core/transfer/transferJob';
 import {
   countEntries,
   type WordList,
@@ -18,6 +21,8 @@ import { EntryList } from './EntryList';
 import { SendControl } from './SendControl';
 import { UndoBar } from './UndoBar';
 
+const UNDO_TIMEOUT_MS = 10_000;
+
 interface Deletion {
   name: string;
   entries: WordList;
@@ -32,11 +37,18 @@ export function WordsScreen({ route }: ScreenProps<'Words'>): ReactElement {
     null,
   );
   const finishedJob = useCompanionState().jobs.find(
-    job =>
-      job.kind === 'restore' && job.backupId === null && job.state === 'done',
+    job => isEntriesJob(job) && job.state === 'done',
   );
   const hasEntries = countEntries(unsentList) > 0;
   const hasSendControl = hasEntries || unsentList.transfer !== null;
+
+  useEffect(() => {
+    if (!deletion) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setDeletion(null), UNDO_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [deletion]);
 
   function deleteEntries(name: string, entries: WordList): void {
     dispatch(entriesRemoved(entries));

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WordTarget } from '../../../../../src/core/dictionary/wordTable';
-import { useLanguageList } from '../../../../../src/hooks/useLanguageList';
-import { formatWordTarget } from '../../../../../src/localization/formatters';
-import { Card } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { Dialog } from '../../components/Dialog';
-import { NavigationRow } from '../../components/NavigationRow';
-import { useCompanionState } from '../../hooks/useCompanionState';
-import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+import type { WordTarget } from '../../../../src/core/dictionary/wordTable';
+import { useLanguageList } from '../../../../src/hooks/useLanguageList';
+import { formatWordTarget } from '../../../../src/localization/formatters';
+import { Card } from './Card';
+import { ChoiceRow } from './ChoiceRow';
+import { Dialog } from './Dialog';
+import { NavigationRow } from './NavigationRow';
+import { useCompanionState } from '../hooks/useCompanionState';
+import { usePhoneRuntime } from '../runtime/PhoneProvider';
 
 interface TargetRowProps {
   target: WordTarget;
