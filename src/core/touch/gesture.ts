@@ -6,6 +6,7 @@ export type DigitKeyId = GridKeyId | '0';
 /** The times are native event times. */
 export interface KeyTouch {
   point: GridPoint;
+  releasePoint: GridPoint;
   pressTimeMs: number;
   releaseTimeMs: number;
 }

@@ -100,6 +100,7 @@ export function startStroke(
       }
       const touch = {
         point: toGridPoint(layout, start),
+        releasePoint: toGridPoint(layout, end),
         pressTimeMs: start.timeMs,
         releaseTimeMs: end.timeMs,
       };

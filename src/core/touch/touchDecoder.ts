@@ -11,6 +11,8 @@ export interface KeyTap {
   digit: string;
   /** Null if the key is certain, as with a screen reader or a recomposed word. */
   point: GridPoint | null;
+  /** Where the finger lifted, if known. */
+  releasePoint?: GridPoint;
 }
 
 export interface SwipeSample extends GridPoint {

@@ -115,7 +115,11 @@ export function pressT9Key(
   digit: string,
   touch: KeyTouch | null,
 ): InputState {
-  const tap = { digit, point: touch?.point ?? null };
+  const tap = {
+    digit,
+    point: touch?.point ?? null,
+    releasePoint: touch?.releasePoint,
+  };
   return digit === PUNCTUATION_DIGIT
     ? correctMarkTap(state, tap) ?? pressPunctuationKey(state, touch)
     : pressLetterKey(state, tap);

@@ -31,7 +31,7 @@ import {
 } from './lexicon';
 
 /** The share of a pack's estimate that depends on the previous word. */
-const BIGRAM_WEIGHT = 0.9;
+const BIGRAM_WEIGHT = 0.95;
 
 /** Lower, because an empty field often gets a search term or a short reply. */
 const SENTENCE_START_WEIGHT = 0.6;

@@ -5,7 +5,8 @@ import type { LanguageModel } from '../../prediction/model/languageModel';
 import { sumEstimates } from '../../prediction/model/lexicon';
 import type { Match } from '../../prediction/ranking';
 import { findExactMatches } from '../../prediction/storedMatches';
-import type { DecodedWord, SwipeSample } from '../touchDecoder';
+import type { DecodedWord, KeyTap, SwipeSample } from '../touchDecoder';
+import { computeDistance } from '../touchSample';
 import {
   searchSequences,
   type DecodedSequence,
@@ -18,6 +19,15 @@ const SWIPE_SEARCH_LIMITS: SearchLimits = {
   sequenceCount: 6,
   maxStepCount: 500,
 };
+
+const SHORT_SWIPE_SEARCH_LIMITS: SearchLimits = {
+  costMargin: 7,
+  sequenceCount: 4,
+  maxStepCount: 60,
+};
+
+/** A tap that slides this far, in key units, may be a swipe that fell short. */
+const MIN_SLIDE_DISTANCE = 0.1;
 
 const SWIPE_CANDIDATE_COUNT = 15;
 
@@ -76,4 +86,31 @@ export function decodeSwipe(
     !word.candidates.some(({ text }) => text === literalMatch.text)
     ? { ...word, candidates: [...word.candidates, literalMatch] }
     : word;
+}
+
+/** Returns the best word of several keys, such as "of", that a sliding tap would give as a swipe. */
+export function decodeShortSwipe(
+  model: LanguageModel,
+  { digit, point, releasePoint }: KeyTap,
+): Match | undefined {
+  if (
+    !point ||
+    !releasePoint ||
+    computeDistance(point, releasePoint) < MIN_SLIDE_DISTANCE
+  ) {
+    return undefined;
+  }
+  const lattice = createSwipeLattice([
+    { ...point, timeMs: 0 },
+    { ...releasePoint, timeMs: 0 },
+  ]);
+  const sequences = searchSequences(
+    model,
+    lattice,
+    digit,
+    SHORT_SWIPE_SEARCH_LIMITS,
+  );
+  return mergeSequences(
+    sequences.filter(({ digits }) => new Set(digits).size > 1),
+  )[0];
 }

@@ -129,6 +129,21 @@ test.each([
   });
 });
 
+test('offers the swiped word for a first tap that slides towards a key', () => {
+  const tap = {
+    digit: '6',
+    point: { x: 2.5, y: 1.2 },
+    releasePoint: { x: 2.5, y: 0.9 },
+  };
+  const pack = createPack({ m: 5, n: 4, o: 3, of: 7 });
+
+  const { digits, candidates } = createTouchDecoder(
+    createSources([pack]),
+  ).decodeTaps([tap], NO_CONTEXT);
+
+  expect([digits, listTexts(candidates)]).toEqual(['6', ['m', 'n', 'of', 'o']]);
+});
+
 describe('a tap on key 1 near key 4', () => {
   test.each([
     ['is a letter where no word ends', '8', '3', '843'],
@@ -142,5 +157,17 @@ describe('a tap on key 1 near key 4', () => {
     ];
 
     expect(decodeTaps(taps).digits).toBe(expectedDigits);
+  });
+});
+
+test('offers no word when key 1 more likely separates two words', () => {
+  const taps = [...tapCenters('46'), TAP_ON_1_NEAR_4, ...tapCenters('6')];
+  const decoder = createTouchDecoder(
+    createSources([createPack({ go: 6, goin: 2 })]),
+  );
+
+  expect(decoder.decodeTaps(taps, NO_CONTEXT)).toMatchObject({
+    digits: '4616',
+    candidates: [],
   });
 });

@@ -11,6 +11,7 @@ import {
 } from '../../prediction/model/lexicon';
 import type { Match } from '../../prediction/ranking';
 import type { DecodedWord, KeyTap } from '../touchDecoder';
+import { decodeShortSwipe } from './decodeSwipe';
 import {
   searchSequences,
   type DecodedSequence,
@@ -94,15 +95,28 @@ function insertAlternatives(
   { digits, candidates, highlightedIndex }: DecodedWord,
   alternatives: readonly (Match | undefined)[],
 ): DecodedWord {
-  const strip = [...candidates];
   // The highlighted word must stay visible.
-  let index = Math.max(ALTERNATIVE_INDEX, highlightedIndex + 1);
-  for (const match of alternatives) {
-    if (match?.isExactMatch && !strip.some(({ text }) => text === match.text)) {
-      strip.splice(index++, 0, match);
-    }
+  const index = Math.max(ALTERNATIVE_INDEX, highlightedIndex + 1);
+  const exactMatches = alternatives.filter(
+    (match): match is Match => match?.isExactMatch ?? false,
+  );
+  // In an empty strip an alternative would be highlighted, although it lost.
+  if (exactMatches.length === 0 || candidates.length === 0) {
+    return { digits, candidates, highlightedIndex };
   }
-  return { digits, candidates: strip, highlightedIndex };
+  const strip = [
+    ...candidates.slice(0, index),
+    ...exactMatches,
+    ...candidates.slice(index),
+  ];
+  const texts = strip.map(candidate => candidate.text);
+  return {
+    digits,
+    candidates: strip.filter(
+      ({ text }, position) => texts.indexOf(text) === position,
+    ),
+    highlightedIndex,
+  };
 }
 
 export function decodeTaps(
@@ -138,7 +152,8 @@ export function decodeTaps(
     other => other.digits !== digits && other.words.length > 0,
   );
   return insertAlternatives({ digits, candidates, highlightedIndex }, [
+    taps.length === 1 ? decodeShortSwipe(model, taps[0]) : undefined,
     runnerUp && sumEstimates(runnerUp.words)[0].match,
-    literalMatches[0],
+    digits === literalDigits ? undefined : literalMatches[0],
   ]);
 }

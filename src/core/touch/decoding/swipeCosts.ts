@@ -8,13 +8,13 @@ import {
 import type { PathPoint } from './swipePath';
 
 /** Prices a key that the finger passed faster than it passes most keys. */
-const SPEED_EXCESS_WEIGHT = 3;
+const SPEED_EXCESS_WEIGHT = 4;
 
 /** The cost per key unit by which the path between two keys exceeds a straight line. */
 const DETOUR_WEIGHT = 14;
 
 /** Prices a pause that is on no key of the word. The limit allows for hesitation. */
-const SLOWDOWN_WEIGHT = 4;
+const SLOWDOWN_WEIGHT = 6;
 const MAX_PAUSE_COST = 3;
 
 /** A costlier segment is not considered. */
