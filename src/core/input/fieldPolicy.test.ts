@@ -85,3 +85,17 @@ test('literal entry is multi-tap without aliases or automatic spaces', async () 
     }),
   ).toBe('ad.g');
 });
+
+test.each(['email', 'uri'])(
+  'offers a capitalised word in lower case in a field of type %s',
+  async type => {
+    const keyboard = await createTestKeyboard({
+      languages: ['de'],
+      field: { type },
+    });
+
+    keyboard.type('37736');
+
+    expect(keyboard.getCandidates()).toEqual(['essen']);
+  },
+);

@@ -7,6 +7,7 @@ export interface FieldPolicy {
   initialMode: InputMode | null;
   isMasked: boolean;
   allowsPrediction: boolean;
+  /** Covers sentence capitals, and the capitals that a language's words have. */
   allowsAutoCapitals: boolean;
   allowsAutoSpaces: boolean;
   allowsAliases: boolean;

@@ -1,7 +1,14 @@
 import { getCustomDigits } from '../../dictionary/diacritics';
 import { getCharacterDigit, PUNCTUATION_DIGIT } from '../../languages/digitKey';
-import type { LanguageCode } from '../../languages/languageCodes';
-import { capitalizeWord, toUpperCase } from '../../languages/letterCase';
+import {
+  isLanguageCode,
+  type LanguageCode,
+} from '../../languages/languageCodes';
+import {
+  capitalizeWord,
+  toLowerCase,
+  toUpperCase,
+} from '../../languages/letterCase';
 import type { Candidate } from '../../prediction/predictor';
 import type { ShiftState } from '../keyboardSnapshot';
 import type { InputState, WordOption } from './inputState';
@@ -41,23 +48,31 @@ export function applyShifts(
   return result;
 }
 
+/** An address gets "anna" for "Anna". A personal word stays as the user spelled it. */
+function getUnshiftedText(
+  { policy }: InputState,
+  { text, source }: Candidate,
+): string {
+  return !policy.allowsAutoCapitals && isLanguageCode(source)
+    ? toLowerCase(text, source)
+    : text;
+}
+
 export function createWordOptions(
   state: InputState,
   candidates: readonly Candidate[],
   shifts: readonly ShiftState[],
 ): WordOption[] {
   const hasCapitals = shifts.some(shift => shift !== 'off');
-  return candidates.map(candidate => ({
-    candidate,
-    text: hasCapitals
-      ? applyShifts(
-          state,
-          candidate.text,
-          shifts,
-          getWordLanguage(state, candidate),
-        )
-      : candidate.text,
-  }));
+  return candidates.map(candidate => {
+    const text = getUnshiftedText(state, candidate);
+    return {
+      candidate,
+      text: hasCapitals
+        ? applyShifts(state, text, shifts, getWordLanguage(state, candidate))
+        : text,
+    };
+  });
 }
 
 /** Shift can make two words equal, as with "essen" and "Essen". */
