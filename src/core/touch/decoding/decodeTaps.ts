@@ -20,7 +20,7 @@ import {
 import { createTapLattice } from './tapLattice';
 
 const TAP_SEARCH_LIMITS: SearchLimits = {
-  costMargin: 9,
+  costMargin: 7,
   sequenceCount: 2,
   maxStepCount: 120,
 };

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../common/memoizeByIdentity';
 import type { KeyTap } from '../touchDecoder';
 import { computeKeyCost, getKeyCenter, GRID_DIGITS } from './keyCost';
 import { sortEdges, type LatticeEdge, type LatticeState } from './lattice';
@@ -13,30 +14,29 @@ function isTowardsKey(tapOffset: number, keyOffset: number): boolean {
   );
 }
 
-/** The key that was hit costs 0. */
-function listTapEdges(
-  { digit: hitKey, point }: KeyTap,
-  target: LatticeState,
-): LatticeEdge[] {
+/** Returns the keys that the tap may mean. The key that was hit costs 0. */
+const listTapKeys = memoizeByIdentity(({ digit: hitKey, point }: KeyTap) => {
   const hitDigit = Number(hitKey);
   if (!point) {
-    return [{ digit: hitDigit, cost: 0, target }];
+    return [{ digit: hitDigit, cost: 0 }];
   }
   const hitCenter = getKeyCenter(hitDigit);
   const hitCost = computeKeyCost(point, hitCenter);
-  const digits = GRID_DIGITS.filter(digit => {
+  return GRID_DIGITS.filter(digit => {
     const center = getKeyCenter(digit);
     return (
       isTowardsKey(point.x - hitCenter.x, center.x - hitCenter.x) &&
       isTowardsKey(point.y - hitCenter.y, center.y - hitCenter.y)
     );
-  });
+  }).map(digit => ({
+    digit,
+    cost: computeKeyCost(point, getKeyCenter(digit)) - hitCost,
+  }));
+});
+
+function listTapEdges(tap: KeyTap, target: LatticeState): LatticeEdge[] {
   return sortEdges(
-    digits.map(digit => ({
-      digit,
-      cost: computeKeyCost(point, getKeyCenter(digit)) - hitCost,
-      target,
-    })),
+    listTapKeys(tap).map(({ digit, cost }) => ({ digit, cost, target })),
   );
 }
 
