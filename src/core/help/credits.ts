@@ -1,5 +1,6 @@
 import credits from './credits.json';
 
+/** Holds only names and identifiers, so that it needs no translation. */
 export interface Credit {
   name: string;
   author: string;
@@ -7,7 +8,7 @@ export interface Credit {
   url: string;
 }
 
-/** The sources of the language packs, the emoji and the language names. */
+/** The language packs, then their sources and those of the emoji and the language names. */
 export const DATA_CREDITS: readonly Credit[] = credits.data;
 
 /** Libraries, the font and the icons. */
