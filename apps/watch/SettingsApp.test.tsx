@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import { waitForTransition } from '../../test/support/fakeTime';
 import {
   createTestWatch,
   restartTestWatch,
@@ -10,8 +11,8 @@ import {
   pressControls,
   renderWatchApp,
   swipeBack,
-  waitForTransition,
 } from '../../test/support/watchApp';
+import { selectEnabledLanguageCodes } from './src/store/selectors';
 
 jest.useFakeTimers();
 
@@ -81,8 +82,8 @@ describe('navigation', () => {
 });
 
 describe('first run', () => {
-  async function openFirstRun() {
-    const watch = await createTestWatch();
+  async function openFirstRun(watchOptions = {}) {
+    const watch = await createTestWatch(watchOptions);
     watch.keyboardStatus.setValue({ isEnabled: false, isSelected: false });
     await renderWatchApp(watch);
     return watch;
@@ -98,11 +99,20 @@ describe('first run', () => {
 
   test('describes the steps if the system settings cannot be opened', async () => {
     const watch = await openFirstRun();
-    watch.services.keyboardSetup.openKeyboardSettings = async () => false;
+    watch.conditions.hasKeyboardSettings = false;
 
     await pressControls(/^Turn on Nonet/);
 
     expect(screen.getByText(/Find the keyboard list/)).toBeOnTheScreen();
+  });
+
+  test('offers the pack of the interface language as well as English', async () => {
+    const { store } = await openFirstRun({ languageTags: ['de-DE'] });
+
+    await pressControls(/^Deutsch hinzufügen/, 'Fertig');
+    await pressControls(/^Englisch hinzufügen/, 'Fertig');
+
+    expect(selectEnabledLanguageCodes(store.getState())).toEqual(['de', 'en']);
   });
 
   test('leaves a notice on Home when skipped, until Nonet is the keyboard', async () => {

@@ -9,6 +9,7 @@ export interface DeviceConditions {
   isStorageFull: boolean;
   isOnline: boolean;
   isMicrophoneBusy: boolean;
+  hasKeyboardSettings: boolean;
   serviceFault: ServiceFault;
   /** The status of each permission, which a request does not change. */
   permissions: Record<PermissionName, PermissionStatus>;
@@ -19,6 +20,7 @@ export function createDeviceConditions(): DeviceConditions {
     isStorageFull: false,
     isOnline: true,
     isMicrophoneBusy: false,
+    hasKeyboardSettings: true,
     serviceFault: 'none',
     permissions: { microphone: 'granted', bluetooth: 'granted' },
   };

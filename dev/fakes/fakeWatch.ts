@@ -73,8 +73,11 @@ export function createFakeWatch({
       keyboardSetup: {
         getStatus: async () => keyboardStatus.getValue(),
         async openKeyboardSettings() {
-          activityRequests.emit('openKeyboardSettings');
-          return true;
+          const { hasKeyboardSettings } = device.conditions;
+          if (hasKeyboardSettings) {
+            activityRequests.emit('openKeyboardSettings');
+          }
+          return hasKeyboardSettings;
         },
       },
       settingsLauncher: {

@@ -7,10 +7,6 @@ import { createFakeTransportPair } from '../../dev/fakes/fakeFrameTransport';
 import { enterCode, startPhone } from './testCompanions';
 import { createTestWatch, type TestWatchOptions } from './testWatch';
 
-export function advanceLinkTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 /** Renders the watch's Pairing screen beside a phone without a user interface. */
 export async function renderPairingScreen(options?: TestWatchOptions) {
   const transports = createFakeTransportPair();

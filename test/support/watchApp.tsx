@@ -14,6 +14,7 @@ import { SettingsApp } from '../../apps/watch/SettingsApp';
 import type { RouteParams } from '../../apps/watch/src/navigation/routes';
 import { setupCompleted } from '../../apps/watch/src/store/setupSlice';
 import { createFakeTransportPair } from '../../dev/fakes/fakeFrameTransport';
+import { waitForTransition } from './fakeTime';
 import { spellText, tapKey } from './keyboard';
 import {
   createTestWatch,
@@ -23,8 +24,6 @@ import {
 
 // These utilities need `jest.useFakeTimers()`.
 
-const TRANSITION_DURATION_MS = 500;
-
 /** Creates a watch that is past its first run. */
 export async function createConfiguredWatch(options?: TestWatchOptions) {
   const watch = await createTestWatch(options);
@@ -32,13 +31,10 @@ export async function createConfiguredWatch(options?: TestWatchOptions) {
   return watch;
 }
 
-export async function waitForTransition() {
-  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DURATION_MS));
-}
-
 /** `sibling` is another root of the same watch, such as the keyboard. */
 export async function renderWatchApp(watch: TestWatch, sibling?: ReactNode) {
-  const frameTransport = createFakeTransportPair().createTransport('watch');
+  const transports = createFakeTransportPair();
+  const frameTransport = transports.createTransport('watch');
   await renderAsync(
     <>
       <SettingsApp runtime={watch.runtime} frameTransport={frameTransport} />
@@ -46,6 +42,7 @@ export async function renderWatchApp(watch: TestWatch, sibling?: ReactNode) {
     </>,
   );
   await waitForTransition();
+  return { transports };
 }
 
 /** Presses the controls with these accessibility labels in turn. */

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardLayout, KeyId } from '../../core/touch/keyboardLayout';
 import { Key } from './Key';
-import {
-  getKeyAccessibilityLabel,
-  getKeyAppearance,
-  type KeyGridState,
-} from './keyAppearance';
+import { getKeyAccessibilityLabel } from './keyAccessibilityLabel';
+import { getKeyAppearance, type KeyGridState } from './keyAppearance';
 import type { KeyboardInteraction } from './keyboardInteraction';
 import { useTouchSurface } from './useTouchSurface';
 

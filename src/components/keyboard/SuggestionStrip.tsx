@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Strip } from '../../core/input/keyboardSnapshot';
 import type { KeyboardLayout } from '../../core/touch/keyboardLayout';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { IconName } from '../Icon';
 import { ItemChips } from './ItemChips';
 import type { KeyboardInteraction, TrailingChip } from './keyboardInteraction';
@@ -21,7 +22,6 @@ import {
   MAX_VISIBLE_CHIP_COUNT,
   type ChipLabel,
 } from './stripLayout';
-import { useFontScale } from './textWidth';
 
 const MAX_FONT_SIZE = 14.5;
 const PILL_HEIGHT_RATIO = 0.8;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PreviewText } from '../../core/input/keyboardSnapshot';
 import type { KeyboardLayout } from '../../core/touch/keyboardLayout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { EdgeFade } from './EdgeFade';
 import type { KeyboardInteraction } from './keyboardInteraction';
 import { getKeyboardScale } from './keyGeometry';
 import { PreviewContent } from './PreviewContent';
 import { createPreviewGesture } from './previewGesture';
 import { findTextOffset, positionLine } from './previewLayout';
-import { useFontScale } from './textWidth';
 import { useTouchSurface } from './useTouchSurface';
 
 const FONT_SIZE = 14.5;

@@ -1,9 +1,7 @@
-import type { TFunction } from 'i18next';
 import type { ShiftState } from '../../core/input/keyboardSnapshot';
 import type { FieldAction } from '../../core/input/textEditor';
 import { BASE_LETTERS } from '../../core/languages/digitKey';
 import type { InputMode } from '../../core/settings/preferences';
-import { isGridKey } from '../../core/touch/hitTest';
 import type { GridKeyId, KeyId } from '../../core/touch/keyboardLayout';
 import { darkColors } from '../../theme/colors';
 import type { IconName } from '../Icon';
@@ -26,7 +24,7 @@ export interface KeyAppearance {
   pressedColor: string;
 }
 
-const GRID_KEY_TEXTS: Record<GridKeyId, string> = {
+export const GRID_KEY_TEXTS: Record<GridKeyId, string> = {
   1: '.,?!',
   ...BASE_LETTERS,
 };
@@ -145,33 +143,5 @@ export function getKeyAppearance(
       };
     default:
       return getDigitKeyAppearance(key, state);
-  }
-}
-
-export function getKeyAccessibilityLabel(
-  key: KeyId,
-  state: KeyGridState,
-  t: TFunction,
-): string {
-  if (state.mode === 'numeric' && (isGridKey(key) || key === '0')) {
-    return key;
-  }
-  switch (key) {
-    case '0':
-      return t('keyboard.keys.space');
-    case '1':
-      return t('keyboard.keys.punctuation');
-    case 'shift':
-      return t(`keyboard.shift.${state.shift}`);
-    case 'hash':
-    case 'mode':
-      return t(`keyboard.modes.${state.mode}`);
-    case 'action':
-      return t(`keyboard.actions.${state.action}`);
-    default:
-      // The spaces make a screen reader spell the letters.
-      return isGridKey(key)
-        ? [key, ...GRID_KEY_TEXTS[key]].join(' ')
-        : t(`keyboard.keys.${key}`);
   }
 }

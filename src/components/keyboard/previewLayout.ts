@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { KeyboardLayout } from '../../core/touch/keyboardLayout';
-import { estimateTextWidth } from './textWidth';
+import { estimateTextWidth } from '../textWidth';
 
 /** A fraction of the preview's width. A round screen cuts off the preview's top corners. */
 const CURSOR_MARGIN_RATIOS = { round: 0.09, square: 0.04 };

@@ -1,5 +1,5 @@
 import type { StripItem } from '../../core/input/keyboardSnapshot';
-import { estimateTextWidth } from './textWidth';
+import { estimateTextWidth } from '../textWidth';
 
 const MIN_FONT_SIZE = 11;
 const VISIBLE_WORD_COUNT = 3;

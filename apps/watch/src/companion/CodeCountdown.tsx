@@ -11,8 +11,8 @@ import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
 import { Paragraph } from '../components/Paragraph';
 import { ProgressRing } from '../components/ProgressRing';
+import { RingValue } from '../components/RingValue';
 import { useKeepScreenOn } from '../runtime/useKeepScreenOn';
-import { RingValue } from './RingValue';
 
 const SECOND_MS = 1000;
 const DIGIT_GROUP_LENGTH = 3;

@@ -1,15 +1,16 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createDeviceConditions } from '../../../../dev/fakes/deviceConditions';
 import {
-  advanceLinkTime,
   readPairingCode,
   renderPairedScreen,
   renderPairingScreen,
 } from '../../../../test/support/companionScreens';
+import { advanceTime } from '../../../../test/support/fakeTime';
 import {
   enterCode,
   getWrongCode,
 } from '../../../../test/support/testCompanions';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../components/Confirmation';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -26,7 +27,7 @@ function renderWithPermission(status) {
 test('opens on a six-digit code that counts down', async () => {
   await renderPairingScreen();
 
-  await advanceLinkTime(52_000);
+  await advanceTime(52_000);
 
   expect(readPairingCode()).toMatch(/^\d{6}$/);
   expect(screen.getByText('Expires in 4:08')).toBeOnTheScreen();
@@ -38,10 +39,17 @@ test('names the phone that entered the code', async () => {
   expect(screen.getByText('Pixel 9 connected')).toBeOnTheScreen();
 });
 
+test('says so when the code expires', async () => {
+  await renderPairingScreen();
+
+  await advanceTime(5 * 60_000);
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Code expired');
+});
+
 test('offers a working new code after the expiry', async () => {
   const { phone } = await renderPairingScreen();
-  await advanceLinkTime(5 * 60_000);
-  expect(screen.getByText('Code expired')).toBeOnTheScreen();
+  await advanceTime(5 * 60_000);
 
   await pressButton('New code');
   await act(() => enterCode(phone, readPairingCode()));
@@ -53,7 +61,7 @@ test('keeps the screen on until the code expires', async () => {
   const { watch } = await renderPairingScreen();
   const initialLockCount = watch.counters.screenLockCount;
 
-  await advanceLinkTime(5 * 60_000);
+  await advanceTime(5 * 60_000);
 
   expect([initialLockCount, watch.counters.screenLockCount]).toEqual([1, 0]);
 });
@@ -86,11 +94,20 @@ test('shows a lost connection', async () => {
   expect(screen.getByText('Not connected')).toBeOnTheScreen();
 });
 
-test('unpairs after a confirmation', async () => {
+test('a double tap on Unpair does not confirm it', async () => {
   const { phone } = await renderPairedScreen();
 
   await pressButton('Unpair');
+  await pressButton('Unpair');
+
   expect(phone.getState().pairingState).toBe('paired');
+});
+
+test('unpairs after a confirmation', async () => {
+  await renderPairedScreen();
+
+  await pressButton('Unpair');
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressButton('Unpair');
 
   expect(screen.getByText('No phone paired')).toBeOnTheScreen();
@@ -118,7 +135,14 @@ test('replaces the code with a notice while Bluetooth is off', async () => {
   const { transports } = await renderPairingScreen();
 
   await act(async () => transports.setBluetoothState('watch', 'off'));
+
   expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+});
+
+test('shows a code once Bluetooth is turned on in the settings', async () => {
+  const { transports } = await renderPairingScreen();
+  await act(async () => transports.setBluetoothState('watch', 'off'));
+
   await pressButton('Open settings');
 
   expect(screen.getByTestId('pairing-code')).toBeOnTheScreen();

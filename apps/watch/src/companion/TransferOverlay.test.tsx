@@ -1,9 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { CHUNK_BYTES } from '../../../../src/core/transfer/chunkedFile';
-import {
-  advanceLinkTime,
-  renderPairedScreen,
-} from '../../../../test/support/companionScreens';
+import { renderPairedScreen } from '../../../../test/support/companionScreens';
+import { advanceTime } from '../../../../test/support/fakeTime';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -12,7 +10,7 @@ async function renderPackTransfer() {
   const devices = await renderPairedScreen();
   devices.transports.setBytesPerSecond(10 * CHUNK_BYTES);
   const jobId = devices.phone.companion.installPack('pl');
-  await advanceLinkTime(150);
+  await advanceTime(150);
   return { ...devices, jobId };
 }
 
@@ -28,12 +26,19 @@ test('shows the language and the progress', async () => {
   ).toBeOnTheScreen();
 });
 
-test('reports success, then returns to the screen below', async () => {
+test('reports success', async () => {
   await renderPackTransfer();
 
-  await advanceLinkTime(1000);
+  await advanceTime(1000);
+
   expect(screen.getByText('Polski installed')).toBeOnTheScreen();
-  await advanceLinkTime(3000);
+});
+
+test('returns to the screen below 3 s after a success', async () => {
+  await renderPackTransfer();
+  await advanceTime(1000);
+
+  await advanceTime(3000);
 
   expect(screen.getByText('Pixel 9 connected')).toBeOnTheScreen();
 });
@@ -42,7 +47,7 @@ test('cancels the transfer', async () => {
   const { phone, jobId } = await renderPackTransfer();
 
   await fireEventAsync.press(screen.getByRole('button', { name: 'Cancel' }));
-  await advanceLinkTime(1000);
+  await advanceTime(1000);
 
   expect(phone.getJob(jobId).errorCode).toBe('cancelledOnWatch');
 });
@@ -56,7 +61,7 @@ test.each([
 ])('explains a failure with %s', async (expectedText, injectFault) => {
   injectFault(await renderPackTransfer());
 
-  await advanceLinkTime(1000);
+  await advanceTime(1000);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -66,7 +71,7 @@ test('keeps the screen on until the phone disconnects', async () => {
   const connectedLockCount = watch.counters.screenLockCount;
 
   phone.isForeground.setValue(false);
-  await advanceLinkTime(1000);
+  await advanceTime(1000);
 
   expect([connectedLockCount, watch.counters.screenLockCount]).toEqual([1, 0]);
 });

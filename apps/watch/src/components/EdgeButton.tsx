@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
+import { FittedText } from './FittedText';
 import { HapticPressable } from './HapticPressable';
 import { ROW_RADIUS } from './rimGeometry';
-import { useWatchScreen } from './useWatchScreen';
+import { useRowWidth, useWatchScreen } from './useWatchScreen';
 
+const WIDTH_RATIOS = { round: 0.71, square: 1 };
 const HEIGHT_RATIO = 0.23;
 
 /** Rounded top corners over half an ellipse, stretched to the button's size. */
@@ -52,6 +53,7 @@ function EdgeBackground({ isPressed }: { isPressed: boolean }): ReactElement {
 /** A screen's main action, shaped to follow the bottom edge. */
 export function EdgeButton({ label, onPress }: ButtonAction): ReactElement {
   const { shape, height } = useWatchScreen();
+  const width = useRowWidth() * WIDTH_RATIOS[shape];
   return (
     <HapticPressable
       aria-label={label}
@@ -59,16 +61,19 @@ export function EdgeButton({ label, onPress }: ButtonAction): ReactElement {
       style={[
         styles.button,
         styles[shape],
-        { minHeight: height * HEIGHT_RATIO },
+        { width, minHeight: height * HEIGHT_RATIO },
       ]}
       onPress={onPress}
     >
       {({ pressed }) => (
         <>
           <EdgeBackground isPressed={pressed} />
-          <AppText android_hyphenationFrequency="normal" style={styles.label}>
+          <FittedText
+            availableWidth={width - 2 * spacing.sm}
+            style={styles.label}
+          >
             {label}
-          </AppText>
+          </FittedText>
         </>
       )}
     </HapticPressable>
@@ -79,16 +84,14 @@ const styles = StyleSheet.create({
   button: {
     alignSelf: 'center',
     justifyContent: 'center',
-
     marginTop: spacing.xs,
     padding: spacing.sm,
   },
   round: {
-    width: '71%',
     marginBottom: spacing.xs,
     paddingBottom: spacing.sm + spacing.xs,
   },
-  square: { width: '100%', marginBottom: spacing.sm },
+  square: { marginBottom: spacing.sm },
   pill: { borderRadius: ROW_RADIUS },
   label: {
     ...watchTypography.label,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { BackButton } from './BackButton';
 import { Clock } from './Clock';
+import { FittedText } from './FittedText';
 import { useWatchScreen } from './useWatchScreen';
 
 const TITLE_WIDTH_RATIOS = { round: 0.7, square: 0.9 };
@@ -38,13 +38,13 @@ export function ListHeader({
           hasTitle && <Clock />
         ))}
       {hasTitle && (
-        <AppText
+        <FittedText
           role="heading"
-          android_hyphenationFrequency="normal"
+          availableWidth={maxWidth}
           style={[styles.title, { maxWidth }]}
         >
           {title}
-        </AppText>
+        </FittedText>
       )}
     </View>
   );

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type Role } from 'react-native';
-import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
+import { FittedText } from './FittedText';
+import { useRowWidth } from './useWatchScreen';
+
+const PADDING_PERCENT = 6;
 
 type ParagraphVariant = 'title' | 'heading' | 'body' | 'secondary' | 'error';
 
@@ -23,14 +26,16 @@ export function Paragraph({
   variant = 'secondary',
   children,
 }: ParagraphProps): ReactElement {
+  const rowWidth = useRowWidth();
   return (
-    <AppText
+    <FittedText
+      availableWidth={rowWidth * (1 - (2 * PADDING_PERCENT) / 100)}
       role={ROLES[variant]}
       aria-live={variant === 'error' ? 'polite' : undefined}
       style={[styles.paragraph, styles[variant]]}
     >
       {children}
-    </AppText>
+    </FittedText>
   );
 }
 
@@ -38,7 +43,7 @@ const styles = StyleSheet.create({
   paragraph: {
     alignSelf: 'stretch',
     paddingVertical: spacing.xs / 2,
-    paddingHorizontal: '6%',
+    paddingHorizontal: `${PADDING_PERCENT}%`,
     color: darkColors.text,
     textAlign: 'center',
   },

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../src/components/AppText';
 import { Icon, type IconName } from '../../../../src/components/Icon';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import type { ButtonAction } from './EdgeButton';
 import { FilledPressable } from './FilledPressable';
+import { FittedText } from './FittedText';
 import { ROW_RADIUS } from './rimGeometry';
+import { useRowWidth } from './useWatchScreen';
 
-const MARGIN_DP = spacing.xs / 2;
+const HIT_SLOP_DP = spacing.xs;
+const PADDING_DP = spacing.sm + spacing.xs;
+const ICON_SIZE_DP = 18;
+/** Clears the rim above an `EdgeButton`. */
+const MAX_WIDTH_RATIO = 0.92;
 
 interface PillButtonProps extends ButtonAction {
   icon?: IconName;
@@ -23,16 +28,24 @@ export function PillButton({
   onPress,
 }: PillButtonProps): ReactElement {
   const colors = CONTROL_COLORS[variant];
+  const maxWidth = useRowWidth() * MAX_WIDTH_RATIO;
+  const labelWidth =
+    maxWidth - 2 * PADDING_DP - (icon ? ICON_SIZE_DP + spacing.xs : 0);
   return (
     <FilledPressable
       aria-label={label}
-      hitSlop={MARGIN_DP}
+      hitSlop={HIT_SLOP_DP}
       colors={colors}
-      style={styles.button}
+      style={[styles.button, { maxWidth }]}
       onPress={onPress}
     >
-      {icon && <Icon name={icon} size={18} color={colors.label} />}
-      <AppText style={[styles.label, { color: colors.label }]}>{label}</AppText>
+      {icon && <Icon name={icon} size={ICON_SIZE_DP} color={colors.label} />}
+      <FittedText
+        availableWidth={labelWidth}
+        style={[styles.label, { color: colors.label }]}
+      >
+        {label}
+      </FittedText>
     </FilledPressable>
   );
 }
@@ -45,11 +58,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: '80%',
-    maxWidth: '100%',
-    minHeight: MIN_TOUCH_TARGET_SIZE - 2 * MARGIN_DP,
-    marginVertical: MARGIN_DP,
+    minHeight: MIN_TOUCH_TARGET_SIZE - 2 * HIT_SLOP_DP,
+    marginTop: spacing.xs,
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: PADDING_DP,
     borderRadius: ROW_RADIUS,
   },
   label: { ...watchTypography.label, flexShrink: 1, textAlign: 'center' },

@@ -1,21 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../src/components/AppText';
 import type { IconName } from '../../../../src/components/Icon';
 import { IconCircle } from '../../../../src/components/IconCircle';
-import { useFontScale } from '../../../../src/components/keyboard/textWidth';
 import { darkColors, type AccentName } from '../../../../src/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import { FilledPressable } from './FilledPressable';
+import { FittedText } from './FittedText';
 import type { HapticPressableProps } from './HapticPressable';
 import { ROW_RADIUS } from './rimGeometry';
-import { useWatchScreen } from './useWatchScreen';
+import { useHasIconSpace, useRowWidth } from './useWatchScreen';
 
 const ICON_SIZE_DP = 28;
-/** On a screen narrower than this, in sp, the label needs the icon's space. */
-const MIN_SCREEN_WIDTH_FOR_ICON_SP = 170;
+/** Of `leading` or `trailing`. */
+const MAX_ACCESSORY_WIDTH_DP = 32;
+const ROW_PADDING_DP = (MIN_TOUCH_TARGET_SIZE - ICON_SIZE_DP) / 2;
+const TEXT_PADDING = { paddingLeft: spacing.sm, paddingRight: spacing.xs / 2 };
 
 export interface RowProps
   extends Omit<HapticPressableProps, 'children' | 'style'> {
@@ -41,9 +42,14 @@ export function Row({
   trailing,
   ...pressableProps
 }: RowProps): ReactElement {
-  const fontScale = useFontScale();
-  const hasIconSpace =
-    useWatchScreen().width / fontScale >= MIN_SCREEN_WIDTH_FOR_ICON_SP;
+  const visibleIcon = useHasIconSpace() ? icon : undefined;
+  const textWidth =
+    useRowWidth() -
+    (2 * ROW_PADDING_DP +
+      TEXT_PADDING.paddingLeft +
+      TEXT_PADDING.paddingRight) -
+    (visibleIcon ? ICON_SIZE_DP : 0) -
+    (leading || trailing ? MAX_ACCESSORY_WIDTH_DP : 0);
   const colors = CONTROL_COLORS[variant];
   const iconColor =
     variant === 'default' ? darkColors.accents[accent] : colors.label;
@@ -56,24 +62,25 @@ export function Row({
       style={styles.row}
     >
       {leading}
-      {icon && hasIconSpace && (
-        <IconCircle name={icon} size={ICON_SIZE_DP} color={iconColor} />
+      {visibleIcon && (
+        <IconCircle name={visibleIcon} size={ICON_SIZE_DP} color={iconColor} />
       )}
       <View style={styles.texts}>
-        <AppText
-          android_hyphenationFrequency="normal"
+        <FittedText
+          availableWidth={textWidth}
           numberOfLines={maxLineCount}
           style={[watchTypography.label, { color: colors.label }]}
         >
           {label}
-        </AppText>
+        </FittedText>
         {detail !== undefined && (
-          <AppText
+          <FittedText
+            availableWidth={textWidth}
             numberOfLines={maxLineCount}
             style={[watchTypography.secondary, { color: colors.detail }]}
           >
             {detail}
-          </AppText>
+          </FittedText>
         )}
       </View>
       {trailing}
@@ -88,8 +95,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET_SIZE,
     marginVertical: spacing.xs / 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: (MIN_TOUCH_TARGET_SIZE - ICON_SIZE_DP) / 2,
+    paddingHorizontal: ROW_PADDING_DP,
     borderRadius: ROW_RADIUS,
   },
-  texts: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  texts: { flex: 1, ...TEXT_PADDING },
 });

@@ -8,7 +8,11 @@ import { EdgeButton, type ButtonAction } from './EdgeButton';
 import type { ListHeaderProps } from './ListHeader';
 import { Paragraph } from './Paragraph';
 import { ScalingList } from './ScalingList';
-import { useIsSmallScreen } from './useWatchScreen';
+import { useHasIconSpace, useIsSmallScreen } from './useWatchScreen';
+
+// In dp. The compact size leaves room for secondary actions.
+const SMALL_ICON_SIZES = { regular: 32, compact: 28 };
+const LARGE_ICON_SIZES = { regular: 44, compact: 32 };
 
 export interface StatusViewProps extends Omit<ListHeaderProps, 'title'> {
   /** Adds the clock and a screen title, as the empty state of a list has. */
@@ -36,16 +40,11 @@ export function StatusView({
   children,
   ...headerProps
 }: StatusViewProps): ReactElement {
-  const isSmallScreen = useIsSmallScreen();
-  const iconSize = isSmallScreen || children ? 32 : 44;
-  const isCrowded = isSmallScreen && message !== undefined && Boolean(children);
-  const visibleIcon = isCrowded ? undefined : icon;
-  const isTitleAtTop = !(
-    visibleIcon ||
-    isLoading ||
-    screenTitle ||
-    headerProps.onBack
-  );
+  const iconSizes = useIsSmallScreen() ? SMALL_ICON_SIZES : LARGE_ICON_SIZES;
+  const iconSize = children ? iconSizes.compact : iconSizes.regular;
+  const hasHeader = Boolean(screenTitle ?? headerProps.onBack);
+  // Without a header, the icon is what keeps the title clear of the rim.
+  const showsIcon = useHasIconSpace() || !hasHeader;
   const color = darkColors.accents[accent];
   const footer = (children || action) && (
     <>
@@ -63,12 +62,10 @@ export function StatusView({
     >
       <View style={styles.summary} aria-live="polite">
         {isLoading && <ActivityIndicator size={iconSize} color={color} />}
-        {visibleIcon && (
-          <IconCircle name={visibleIcon} size={iconSize} color={color} />
+        {icon && showsIcon && (
+          <IconCircle name={icon} size={iconSize} color={color} />
         )}
-        <View style={[styles.title, isTitleAtTop && styles.topTitle]}>
-          <Paragraph variant="title">{title}</Paragraph>
-        </View>
+        <Paragraph variant="title">{title}</Paragraph>
         {message !== undefined && <Paragraph>{message}</Paragraph>}
       </View>
     </ScalingList>
@@ -76,8 +73,9 @@ export function StatusView({
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.xs / 2 },
-  title: { alignSelf: 'stretch' },
-  // Clears the rim of a round screen.
-  topTitle: { paddingTop: spacing.md, paddingHorizontal: '8%' },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.xs / 4,
+    paddingTop: spacing.xs / 2,
+  },
 });

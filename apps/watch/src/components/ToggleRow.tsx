@@ -19,6 +19,7 @@ export function ToggleRow({
       {...texts}
       role="switch"
       aria-checked={isOn}
+      variant={isOn ? 'tinted' : 'default'}
       trailing={<Toggle isOn={isOn} />}
       onPress={() => onChange(!isOn)}
     />

@@ -1,5 +1,4 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
   Emoji,
@@ -8,8 +7,6 @@ import type {
 import { darkColors } from '../../../../src/theme/colors';
 import type { CharacterGridHandle } from '../keyboard/panels/CharacterGrid';
 import type { PanelProps } from '../keyboard/panels/panelProps';
-import { PanelToolbar } from '../keyboard/panels/PanelToolbar';
-import { ToolbarButton } from '../keyboard/panels/ToolbarButton';
 import { useHaptics } from '../runtime/useHaptics';
 import { useWatchDispatch } from '../store/hooks';
 import { emojiUsed } from '../store/recentsSlice';
@@ -19,6 +16,7 @@ import { EmojiCell } from './EmojiCell';
 import { EmojiGrid } from './EmojiGrid';
 import type { RenderEmoji } from './EmojiRow';
 import { EmojiSearch } from './EmojiSearch';
+import { EmojiToolbar } from './EmojiToolbar';
 import { SkinTonePicker } from './SkinTonePicker';
 
 interface EmojiPickerProps extends PanelProps {
@@ -32,7 +30,6 @@ export function EmojiPicker({
   snapshot,
   onClose,
 }: EmojiPickerProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useWatchDispatch();
   const playHaptic = useHaptics();
   const gridRef = useRef<CharacterGridHandle>(null);
@@ -98,28 +95,11 @@ export function EmojiPicker({
           onSearch={() => setView('search')}
         >
           <EditToast layout={controller.layout} snapshot={snapshot} />
-          <PanelToolbar>
-            <ToolbarButton
-              testID="panel-back"
-              icon="keyboard-outline"
-              label={t('common.back')}
-              onPress={onClose}
-            />
-            <ToolbarButton
-              testID="emoji-categories"
-              icon="shape-outline"
-              label={t('emoji.categoriesTitle')}
-              color={darkColors.primaryText}
-              onPress={() => setView('categories')}
-            />
-            <ToolbarButton
-              testID="emoji-backspace"
-              icon="backspace-outline"
-              label={t('keyboard.keys.backspace')}
-              repeatsWhileHeld
-              onPress={() => controller.pressKey('backspace')}
-            />
-          </PanelToolbar>
+          <EmojiToolbar
+            onBack={onClose}
+            onOpenCategories={() => setView('categories')}
+            onBackspace={() => controller.pressKey('backspace')}
+          />
         </EmojiGrid>
       </View>
       {view !== 'grid' && (

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '100%',
     marginVertical: spacing.xs / 2,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: spacing.md,
     backgroundColor: darkColors.surfaceMuted,
   },

@@ -48,7 +48,7 @@ export function EmojiSearch({
           width: strip.width / STRIP_RESULT_COUNT,
           height: strip.height,
         }}
-        emptyText={t('emoji.noResults')}
+        emptyText={t('settings.search.noMatches')}
         renderEmoji={renderEmoji}
       />
     );

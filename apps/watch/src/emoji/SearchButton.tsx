@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../src/components/AppText';
 import { Icon } from '../../../../src/components/Icon';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
+import { FittedText } from '../components/FittedText';
 import { HapticPressable } from '../components/HapticPressable';
+import { useWatchScreen } from '../components/useWatchScreen';
 
 const BUTTON_HEIGHT = 26;
+const ICON_SIZE = 14;
+/** A fraction of the screen width that clears the rim. */
+const WIDTH_RATIO = 0.5;
 
 /** The button and the margin above it, in dp. */
 export const SEARCH_AREA_HEIGHT = spacing.sm + BUTTON_HEIGHT;
@@ -19,18 +23,27 @@ interface SearchButtonProps {
 
 export function SearchButton({ onPress }: SearchButtonProps): ReactElement {
   const { t } = useTranslation();
+  const width = useWatchScreen().width * WIDTH_RATIO;
   return (
     <HapticPressable
       testID="emoji-search"
       aria-label={t('common.search')}
       hitSlop={spacing.md}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        { width },
+        pressed && styles.pressed,
+      ]}
       onPress={onPress}
     >
-      <Icon name="magnify" size={14} color={darkColors.textSecondary} />
-      <AppText numberOfLines={1} style={styles.label}>
+      <Icon name="magnify" size={ICON_SIZE} color={darkColors.textSecondary} />
+      <FittedText
+        availableWidth={width - 2 * spacing.sm - ICON_SIZE - spacing.xs}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {t('common.search')}
-      </AppText>
+      </FittedText>
     </HapticPressable>
   );
 }
@@ -40,11 +53,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignSelf: 'center',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     height: BUTTON_HEIGHT,
-    maxWidth: '54%',
     marginTop: spacing.sm,
-    paddingHorizontal: spacing.sm + spacing.xs,
     borderRadius: BUTTON_HEIGHT / 2,
     backgroundColor: darkColors.surface,
   },

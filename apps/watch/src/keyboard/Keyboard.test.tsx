@@ -106,18 +106,12 @@ describe('keys', () => {
     },
   );
 
-  test.each([
-    ['the Settings key', () => tapKey('settings')],
-    [
-      'the install chip',
-      () => fireEvent.press(screen.getByText('Add a language')),
-    ],
-  ])('%s opens the watch app', async (_name, pressControl) => {
+  test('the Settings key opens the watch app', async () => {
     const { watch } = await renderKeyboard({ languages: [] });
     const onActivityRequest = jest.fn();
     watch.onActivityRequest(onActivityRequest);
 
-    pressControl();
+    tapKey('settings');
 
     expect(onActivityRequest).toHaveBeenCalledWith('openSettingsApp');
   });

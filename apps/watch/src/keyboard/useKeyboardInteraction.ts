@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import type { KeyboardInteraction } from '../../../../src/components/keyboard/keyboardInteraction';
 import type { KeyboardController } from '../../../../src/core/input/keyboardController';
 import { useHaptics } from '../runtime/useHaptics';
-import { useWatchRuntime } from '../runtime/WatchProvider';
 import type { PanelRoute } from './panels/PanelHost';
 
 /** Adds haptics to the strip and the preview. The controller requests those of the keys. */
@@ -10,7 +9,6 @@ export function useKeyboardInteraction(
   controller: KeyboardController,
   openPanel: (route: PanelRoute) => void,
 ): KeyboardInteraction {
-  const { settingsLauncher } = useWatchRuntime().services;
   const playHaptic = useHaptics();
   return useMemo(
     () => ({
@@ -33,13 +31,9 @@ export function useKeyboardInteraction(
       },
       pressTrailingChip: chip => {
         playHaptic('keyPress');
-        if (chip === 'addWord') {
-          openPanel({ name: 'addWord' });
-        } else {
-          settingsLauncher.openSettingsApp();
-        }
+        openPanel({ name: chip });
       },
     }),
-    [controller, openPanel, playHaptic, settingsLauncher],
+    [controller, openPanel, playHaptic],
   );
 }

@@ -33,7 +33,7 @@ import { OnlineServicesScreen } from '../screens/online/OnlineServicesScreen';
 import { InterfaceLanguageScreen } from '../screens/preferences/InterfaceLanguageScreen';
 import { MultitapTimeoutScreen } from '../screens/preferences/MultitapTimeoutScreen';
 import { PreferencesScreen } from '../screens/preferences/PreferencesScreen';
-import { PrivacyScreen } from '../screens/preferences/PrivacyScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { useWatchSelector } from '../store/hooks';
 import { DialogContentContext, DialogScreen } from './DialogScreen';

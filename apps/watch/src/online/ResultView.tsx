@@ -4,9 +4,11 @@ import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
+import { FittedText } from '../components/FittedText';
 import { ScalingList } from '../components/ScalingList';
+import type { ToolbarChipProps } from '../components/ToolbarChip';
+import { useRowWidth } from '../components/useWatchScreen';
 import { Toolbar } from './Toolbar';
-import type { ToolbarChipProps } from './ToolbarChip';
 
 /** Text up to this length fits one line in the large size. */
 const MAX_LARGE_TEXT_LENGTH = 14;
@@ -29,14 +31,19 @@ export function ResultView({
   onBack,
   children,
 }: ResultViewProps): ReactElement {
+  const captionWidth = useRowWidth() - 2 * spacing.xs;
   const isShort = text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
     <ScalingList isCentered footer={children}>
       <Toolbar action={toolbarAction} onBack={onBack} />
       <View aria-live="polite" style={styles.texts}>
-        <AppText numberOfLines={1} style={styles.caption}>
+        <FittedText
+          availableWidth={captionWidth}
+          numberOfLines={1}
+          style={styles.caption}
+        >
           {caption}
-        </AppText>
+        </FittedText>
         <AppText style={[styles.text, isShort && styles.largeText]}>
           {text}
         </AppText>
@@ -46,7 +53,7 @@ export function ResultView({
 }
 
 const styles = StyleSheet.create({
-  texts: { paddingBottom: spacing.xs / 2, paddingHorizontal: '3%' },
+  texts: { paddingHorizontal: spacing.xs },
   caption: {
     ...watchTypography.secondary,
     marginBottom: spacing.xs / 2,

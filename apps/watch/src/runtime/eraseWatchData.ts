@@ -24,11 +24,12 @@ export async function eraseWatchData({
   for (const service of SERVICE_NAMES) {
     await endpointStore.writeEndpoint(service, null);
   }
+  await fileStorage.removePath(PACK_DIRECTORY);
+  // Follows the steps that can reject, because it closes the screen that offers Retry.
   store.dispatch(userDataErased());
   await store.flushStorage();
   listQuarantinedKeys(keyValueStorage).forEach(key =>
     keyValueStorage.removeKey(key),
   );
   keyValueStorage.compactFile();
-  await fileStorage.removePath(PACK_DIRECTORY);
 }

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { Endpoint } from '../../../../src/core/online/endpoint';
 import { translateText } from '../../../../src/core/online/translator';
 import { useLanguageNames } from '../../../../src/hooks/useLanguageNames';
-import { EdgeButton } from '../components/EdgeButton';
-import { PillButton } from '../components/PillButton';
 import { OnlineRequest } from '../online/OnlineRequest';
-import { ResultView } from '../online/ResultView';
 import { useWatchRuntime } from '../runtime/WatchProvider';
 import { useWatchDispatch, useWatchSelector } from '../store/hooks';
 import { preferencesChanged } from '../store/preferencesSlice';
 import { translateTargetUsed } from '../store/recentsSlice';
 import { TargetPicker } from './TargetPicker';
+import { TranslationResult } from './TranslationResult';
 
 interface TranslationFlowProps {
   endpoint: Endpoint;
@@ -46,11 +44,6 @@ export function TranslationFlow({
     setIsPickingTarget(false);
   }
 
-  function formatCaption(detected: string | null): string {
-    const sourceName = detected && names[detected];
-    return [sourceName, sourceText.trim()].filter(Boolean).join(' · ');
-  }
-
   if (target === null || isPickingTarget) {
     return (
       <TargetPicker
@@ -76,25 +69,17 @@ export function TranslationFlow({
       onBack={onBack}
     >
       {({ text, detected }) => (
-        <ResultView
-          toolbarAction={{
-            ...languageAction,
-            icon: 'chevron-down',
-            text: names[target] ?? target,
-          }}
-          caption={formatCaption(detected)}
-          text={text.trim()}
+        <TranslationResult
+          sourceText={sourceText}
+          sourceName={detected ? names[detected] : undefined}
+          targetCode={target}
+          targetName={names[target] ?? target}
+          translation={text}
+          languageAction={languageAction}
+          onReplace={() => onReplace(text)}
+          onInsert={() => onInsert(text)}
           onBack={onBack}
-        >
-          <PillButton
-            label={t('online.insert')}
-            onPress={() => onInsert(text)}
-          />
-          <EdgeButton
-            label={t('translate.replace')}
-            onPress={() => onReplace(text)}
-          />
-        </ResultView>
+        />
       )}
     </OnlineRequest>
   );

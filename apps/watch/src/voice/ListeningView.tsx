@@ -10,10 +10,15 @@ import { darkColors } from '../../../../src/theme/colors';
 import { spacing } from '../../../../src/theme/spacing';
 import { watchTypography } from '../../../../src/theme/typography';
 import { BackButton } from '../components/BackButton';
+import { FittedText } from '../components/FittedText';
 import { Paragraph } from '../components/Paragraph';
 import { ProgressRing } from '../components/ProgressRing';
+import { useWatchScreen } from '../components/useWatchScreen';
 import { useKeepScreenOn } from '../runtime/useKeepScreenOn';
 import { MicrophoneButton } from './MicrophoneButton';
+
+/** The ring narrows below the microphone. */
+const CAPTION_WIDTH_RATIO = 0.68;
 
 export interface ListeningLanguages {
   languageCodes: readonly SpeechLanguageCode[];
@@ -44,6 +49,7 @@ export function ListeningView({
   onCancel,
 }: ListeningViewProps): ReactElement {
   const { t } = useTranslation();
+  const captionWidth = useWatchScreen().width * CAPTION_WIDTH_RATIO;
   useKeepScreenOn();
   return (
     <ProgressRing
@@ -58,13 +64,16 @@ export function ListeningView({
           label={t('voice.finish')}
           onPress={onFinish}
         />
-        <AppText style={[styles.caption, unsupportedCode && styles.warning]}>
+        <FittedText
+          availableWidth={captionWidth}
+          style={[styles.caption, unsupportedCode && styles.warning]}
+        >
           {unsupportedCode
             ? t('voice.unsupported', {
                 language: getLanguage(unsupportedCode).name,
               })
             : t('voice.finish')}
-        </AppText>
+        </FittedText>
         <AppText style={styles.caption}>
           {formatLanguages(languageCodes)}
         </AppText>

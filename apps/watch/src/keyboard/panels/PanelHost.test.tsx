@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   getSuggestions,
   longPressKey,
   openPanel,
@@ -8,6 +9,8 @@ import {
   tapDigits,
   tapKey,
 } from '../../../../../test/support/keyboard';
+import { createTestWatch } from '../../../../../test/support/testWatch';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../components/Confirmation';
 import { selectUserWords } from '../../store/selectors';
 import { SYMBOL_GROUPS } from './symbolGroups';
 
@@ -70,6 +73,7 @@ describe('hiding a candidate', () => {
       await openPanel(() =>
         fireEvent(screen.getByLabelText('gone'), 'longPress'),
       );
+      advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
       pressButton(answer);
 
@@ -112,12 +116,20 @@ describe('adding a word', () => {
     ]);
   });
 
-  test('an error keeps what was typed', async () => {
+  test('rejects a word with a space', async () => {
     await openAddWord();
     spellText('a b');
 
     tapKey('action');
+
     expect(screen.getByText(/can’t contain spaces/)).toBeOnTheScreen();
+  });
+
+  test('an error keeps what was typed', async () => {
+    await openAddWord();
+    spellText('a b');
+    tapKey('action');
+
     pressButton('Back');
 
     expect(screen.getByTestId('keyboard-preview')).toHaveTextContent('a b');
@@ -129,9 +141,50 @@ describe('adding a word', () => {
     spellText('zy');
 
     pressButton('Back');
+    advanceTime(DOUBLE_TAP_TIMEOUT_MS);
     pressButton('Discard');
 
     expect(getText()).toBe(originalText);
     expect(screen.getByText('Add word…')).toBeOnTheScreen();
+  });
+});
+
+describe('installing a language', () => {
+  async function openPackList(watchOptions = {}) {
+    const watch = await createTestWatch(watchOptions);
+    const keyboard = await renderKeyboard({ watch });
+    await openPanel(() =>
+      fireEvent.press(screen.getByTestId('chip-installLanguage')),
+    );
+    return keyboard;
+  }
+
+  test('returns to the keys, which then predict', async () => {
+    const { getText } = await openPackList();
+
+    await act(async () => pressButton(/^English/));
+    tapDigits('4663');
+
+    expect(getText()).toBe('good');
+  });
+
+  test('lists the interface language and English first', async () => {
+    await openPackList({ languageTags: ['pl-PL'] });
+
+    const [firstRow, secondRow] = screen.getAllByLabelText(/B$/);
+
+    expect(firstRow).toHaveAccessibleName(/^Polski/);
+    expect(secondRow).toHaveAccessibleName(/^English/);
+  });
+
+  test('completes a failed install on Retry', async () => {
+    const { watch } = await openPackList();
+    watch.conditions.isStorageFull = true;
+    await act(async () => pressButton(/^English/));
+    watch.conditions.isStorageFull = false;
+
+    await act(async () => pressButton('Retry'));
+
+    expect(screen.getByTestId('key-mode')).toHaveTextContent('T9');
   });
 });

@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 import type { PanelProps } from './panelProps';
 
-/** Each loads on first use. A panel named after a `KeyboardDestination` opens with that key. */
+/** Each loads on first use. Its name is that of the `KeyboardDestination` or `TrailingChip` that opens it. */
 const PANELS = {
   symbols: lazy(async () => ({
     default: (await import('./SymbolPanel')).SymbolPanel,
@@ -17,6 +17,9 @@ const PANELS = {
   })),
   addWord: lazy(async () => ({
     default: (await import('./AddWordPanel')).AddWordPanel,
+  })),
+  installLanguage: lazy(async () => ({
+    default: (await import('./InstallLanguagePanel')).InstallLanguagePanel,
   })),
 };
 

@@ -10,8 +10,8 @@ import { CharacterGrid } from './CharacterGrid';
 import { getCellSize } from './gridRows';
 import type { PanelProps } from './panelProps';
 import { PanelToolbar } from './PanelToolbar';
-import { ToolbarButton } from './ToolbarButton';
 import { SYMBOL_GROUPS } from './symbolGroups';
+import { ToolbarButton } from './ToolbarButton';
 
 const FONT_SIZE_RATIO = 0.52;
 
@@ -40,6 +40,7 @@ export function SymbolPanel({ controller, onClose }: PanelProps): ReactElement {
         {({ pressed }) => (
           <View style={[styles.key, pressed && styles.pressedKey]}>
             <AppText
+              aria-hidden
               allowFontScaling={false}
               style={[
                 styles.symbol,

@@ -10,13 +10,16 @@ import { spacing } from '../../../../../src/theme/spacing';
 import { Paragraph } from '../../components/Paragraph';
 import { ScalingList } from '../../components/ScalingList';
 
+/** A zero-width space lets the line break after each slash. */
+function formatUrl(url: string): string {
+  return url.replace('https://', '').replace(/\//g, '/\u200B');
+}
+
 function renderCredit({ name, author, license, url }: Credit): ReactElement {
   return (
     <View key={name} accessible style={styles.credit}>
       <Paragraph variant="body">{name}</Paragraph>
-      <Paragraph>
-        {[author, license, url.replace('https://', '')].join('\n')}
-      </Paragraph>
+      <Paragraph>{[author, license, formatUrl(url)].join('\n')}</Paragraph>
     </View>
   );
 }

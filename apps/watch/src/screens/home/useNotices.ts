@@ -5,7 +5,7 @@ import type { RowProps } from '../../components/Row';
 import { useWatchNavigation } from '../../navigation/routes';
 import { useDialogs } from '../../navigation/useDialogs';
 import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
-import { useDamagedLanguageCodes } from '../languages/packHooks';
+import { useDamagedLanguageCodes } from '../languages/packProblems';
 import { useKeyboardStatus } from '../setup/useKeyboardStatus';
 
 type Notice = Pick<RowProps, 'label' | 'detail' | 'onPress'>;

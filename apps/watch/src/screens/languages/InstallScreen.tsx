@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../../../../src/components/IconCircle';
 import { getLanguage } from '../../../../../src/core/languages/languages';
 import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
 import { useObservable } from '../../../../../src/hooks/useObservable';
-import { formatPercent } from '../../../../../src/localization/formatters';
-import { darkColors } from '../../../../../src/theme/colors';
-import { RingValue } from '../../companion/RingValue';
-import { Paragraph } from '../../components/Paragraph';
-import { ProgressRing } from '../../components/ProgressRing';
 import { StatusView } from '../../components/StatusView';
+import { InstallStatusView } from '../../install/InstallStatusView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWatchRuntime } from '../../runtime/WatchProvider';
 
@@ -19,42 +14,23 @@ export function InstallScreen({
   route,
 }: ScreenProps<'Install'>): ReactElement {
   const { languageCode } = route.params;
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { packLibrary } = useWatchRuntime();
   const status = useObservable(packLibrary.installStatuses)[languageCode];
-  const { name } = getLanguage(languageCode);
 
-  if (status?.state === 'installing') {
-    return (
-      <ProgressRing
-        progress={status.progress}
-        label={t('settings.install.installing')}
-      >
-        <IconCircle name="download" size={40} color={darkColors.accents.blue} />
-        <RingValue>{formatPercent(status.progress, i18n.language)}</RingValue>
-        <Paragraph>{`${name}\n${t('settings.install.installing')}`}</Paragraph>
-      </ProgressRing>
-    );
-  }
-  if (status?.state === 'failed') {
-    return (
-      <StatusView
-        icon="alert-outline"
-        accent="red"
-        title={t('settings.install.failed')}
-        message={t(`settings.install.errors.${status.errorCode}`)}
-        action={{
-          label: t('common.retry'),
-          onPress: () => packLibrary.installBundledPack(languageCode),
-        }}
-      />
-    );
-  }
-  return (
+  return status ? (
+    <InstallStatusView
+      languageCode={languageCode}
+      status={status}
+      onBack={navigation.goBack}
+    />
+  ) : (
     <StatusView
       icon="check"
       accent="green"
-      title={t('settings.install.done', { name })}
+      title={t('settings.install.done', {
+        name: getLanguage(languageCode).name,
+      })}
       message={t('common.wordCount', {
         count: getBundledPack(languageCode).wordCount,
       })}

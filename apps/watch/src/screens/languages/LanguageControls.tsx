@@ -13,7 +13,7 @@ import {
   languageToggled,
   type InstalledLanguage,
 } from '../../store/languagesSlice';
-import { usePackProblem } from './packHooks';
+import { usePackProblem } from './packProblems';
 import { useLanguageStatus } from './useLanguageStatus';
 
 interface LanguageControlsProps {

@@ -10,8 +10,9 @@ import {
   languagesReordered,
   type InstalledLanguage,
 } from '../../store/languagesSlice';
-import { useInstallLanguage, usePackProblem } from './packHooks';
+import { usePackProblem } from './packProblems';
 import { useDeleteLanguage } from './useDeleteLanguage';
+import { useInstallLanguage } from './useInstallLanguage';
 import { useLanguageStatus } from './useLanguageStatus';
 
 function LanguageDetails({

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { waitForTransition } from '../../../../../test/support/fakeTime';
 import { restartTestWatch } from '../../../../../test/support/testWatch';
 import {
   createConfiguredWatch,
   pressControls,
   renderWatchApp,
-  waitForTransition,
 } from '../../../../../test/support/watchApp';
 import { getInstalledPackPath } from '../../packs/packFiles';
 import { addWord } from '../../store/dictionaryThunks';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWatchSelector } from '../../store/hooks';
 import type { InstalledLanguage } from '../../store/languagesSlice';
 import { selectEnabledLanguageCodes } from '../../store/selectors';
-import { usePackProblem } from './packHooks';
+import { usePackProblem } from './packProblems';
 
 /** Returns the line under a language's name: its problem, its priority or "Off". */
 export function useLanguageStatus(language: InstalledLanguage): string {

@@ -49,7 +49,7 @@ export function OnlineServicesScreen({
         />
       ))}
       <ToggleRow
-        label={t('voice.correct')}
+        label={t('online.watch.offerCorrection')}
         isOn={allowsCorrection}
         onChange={aiCorrection =>
           dispatch(preferencesChanged({ aiCorrection }))

@@ -24,7 +24,7 @@ async function openOnlineServices() {
 test('turns AI correction off', async () => {
   const { store } = await openOnlineServices();
 
-  await pressControls('Correct with AI');
+  await pressControls('Offer AI correction');
 
   expect(store.getState().preferences.aiCorrection).toBe(false);
 });

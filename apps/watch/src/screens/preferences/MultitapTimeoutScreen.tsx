@@ -4,11 +4,11 @@ import {
   MAX_MULTITAP_TIMEOUT_MS,
   MIN_MULTITAP_TIMEOUT_MS,
 } from '../../../../../src/core/settings/preferences';
-import { RingValue } from '../../companion/RingValue';
 import { ControlGroup } from '../../components/ControlGroup';
 import { IconButton } from '../../components/IconButton';
 import { Paragraph } from '../../components/Paragraph';
 import { ProgressRing } from '../../components/ProgressRing';
+import { RingValue } from '../../components/RingValue';
 import { useCrownSteps } from '../../components/useCrownSteps';
 import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';

@@ -26,6 +26,7 @@ export function PreferencesScreen({
   return (
     <ScalingList title={t('settings.preferences.title')}>
       <SelectRow
+        icon="dialpad"
         label={t('settings.preferences.defaultMode')}
         value={preferences.defaultMode}
         options={INPUT_MODES}
@@ -33,6 +34,8 @@ export function PreferencesScreen({
         onChange={defaultMode => dispatch(preferencesChanged({ defaultMode }))}
       />
       <Row
+        icon="timer-outline"
+        accent="amber"
         label={t('settings.preferences.multitapTimeout')}
         detail={t('settings.preferences.seconds', {
           seconds: preferences.multitapTimeoutMs / 1000,

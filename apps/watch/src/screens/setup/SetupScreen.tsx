@@ -1,37 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LanguageCode } from '../../../../../src/core/languages/languageCodes';
+import { getLanguage } from '../../../../../src/core/languages/languages';
 import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
 import { formatFileSize } from '../../../../../src/localization/formatters';
 import { EdgeButton } from '../../components/EdgeButton';
 import { PillButton } from '../../components/PillButton';
-import { Row, type RowProps } from '../../components/Row';
+import { Row } from '../../components/Row';
 import { ScalingList } from '../../components/ScalingList';
+import { useSuggestedLanguageCodes } from '../../install/useSuggestedLanguageCodes';
 import { useWatchNavigation } from '../../navigation/routes';
 import { useDialogs } from '../../navigation/useDialogs';
 import { useWatchRuntime } from '../../runtime/WatchProvider';
 import { useWatchDispatch, useWatchSelector } from '../../store/hooks';
 import { setupCompleted } from '../../store/setupSlice';
 import { TextFieldRow } from '../common/TextFieldRow';
-import { useInstallLanguage } from '../languages/packHooks';
+import { useInstallLanguage } from '../languages/useInstallLanguage';
+import { StepRow } from './StepRow';
 import { useKeyboardStatus } from './useKeyboardStatus';
-
-interface StepRowProps extends RowProps {
-  isDone: boolean;
-  arePreviousStepsDone: boolean;
-}
-
-function StepRow({
-  isDone,
-  arePreviousStepsDone,
-  ...rowProps
-}: StepRowProps): ReactElement {
-  const { t } = useTranslation();
-  return isDone ? (
-    <Row {...rowProps} icon="check" accent="green" detail={t('common.done')} />
-  ) : (
-    <Row {...rowProps} variant={arePreviousStepsDone ? 'primary' : 'default'} />
-  );
-}
 
 /** The first run, which Home opens again while Nonet is not the system keyboard. */
 export function SetupScreen(): ReactElement {
@@ -42,12 +28,14 @@ export function SetupScreen(): ReactElement {
   const { showStatus } = useDialogs();
   const installLanguage = useInstallLanguage();
   const { isEnabled = false, isSelected = false } = useKeyboardStatus() ?? {};
-  const hasLanguage = useWatchSelector(
-    state => state.languages.installed.length > 0,
-  );
+  const installedCodes = useWatchSelector(
+    state => state.languages.installed,
+  ).map(({ code }) => code);
+  const suggestedCodes = useSuggestedLanguageCodes();
   const [trialText, setTrialText] = useState('');
+  const offeredCodes = [...new Set([...suggestedCodes, ...installedCodes])];
+  const hasLanguage = installedCodes.length > 0;
   const isReady = isSelected && hasLanguage;
-  const openLanguageList = (): void => navigation.navigate('AddLanguage');
 
   async function openKeyboardSettings(): Promise<void> {
     if (!(await keyboardSetup.openKeyboardSettings())) {
@@ -67,6 +55,38 @@ export function SetupScreen(): ReactElement {
     }
   }
 
+  function formatInstallLabel(languageCode: LanguageCode): string {
+    return languageCode === 'en'
+      ? t('settings.setup.addEnglish')
+      : t('settings.setup.addUiLanguage');
+  }
+
+  function renderLanguageStep(
+    languageCode: LanguageCode,
+    index: number,
+  ): ReactElement {
+    const isInstalled = installedCodes.includes(languageCode);
+    return (
+      <StepRow
+        key={languageCode}
+        icon="download"
+        label={
+          isInstalled
+            ? getLanguage(languageCode).name
+            : formatInstallLabel(languageCode)
+        }
+        detail={formatFileSize(getBundledPack(languageCode).archiveSize, t)}
+        isDone={isInstalled}
+        isNext={isSelected && !hasLanguage && index === 0}
+        onPress={() =>
+          isInstalled
+            ? navigation.navigate('Languages')
+            : installLanguage(languageCode)
+        }
+      />
+    );
+  }
+
   return (
     <ScalingList
       title={t('settings.setup.title')}
@@ -79,7 +99,7 @@ export function SetupScreen(): ReactElement {
         label={t('settings.setup.enable')}
         detail={t('settings.setup.enableHint')}
         isDone={isEnabled}
-        arePreviousStepsDone
+        isNext
         onPress={openKeyboardSettings}
       />
       <StepRow
@@ -87,19 +107,10 @@ export function SetupScreen(): ReactElement {
         label={t('settings.setup.select')}
         detail={t('settings.setup.selectHint')}
         isDone={isSelected}
-        arePreviousStepsDone={isEnabled}
+        isNext={isEnabled}
         onPress={openKeyboardSettings}
       />
-      <StepRow
-        icon="download"
-        label={t(
-          hasLanguage ? 'settings.languages.add' : 'settings.setup.addEnglish',
-        )}
-        detail={formatFileSize(getBundledPack('en').archiveSize, t)}
-        isDone={hasLanguage}
-        arePreviousStepsDone={isSelected}
-        onPress={hasLanguage ? openLanguageList : () => installLanguage('en')}
-      />
+      {offeredCodes.map(renderLanguageStep)}
       {!hasLanguage && (
         <Row
           icon="cellphone-link"
@@ -111,7 +122,7 @@ export function SetupScreen(): ReactElement {
         <Row
           icon="web"
           label={t('settings.setup.otherLanguages')}
-          onPress={openLanguageList}
+          onPress={() => navigation.navigate('AddLanguage')}
         />
       )}
       <TextFieldRow

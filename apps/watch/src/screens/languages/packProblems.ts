@@ -1,6 +1,5 @@
 import type { LanguageCode } from '../../../../../src/core/languages/languageCodes';
 import { getBundledPack } from '../../../../../src/core/packs/packCatalog';
-import { useWatchNavigation } from '../../navigation/routes';
 import { useWatchRuntime } from '../../runtime/WatchProvider';
 import { useWatchSelector } from '../../store/hooks';
 import type { InstalledLanguage } from '../../store/languagesSlice';
@@ -23,14 +22,4 @@ export function usePackProblem(
   return getBundledPack(language.code).packVersion > language.packVersion
     ? 'outdated'
     : null;
-}
-
-/** Returns a function that installs a bundled pack and opens its progress. */
-export function useInstallLanguage(): (languageCode: LanguageCode) => void {
-  const { packLibrary } = useWatchRuntime();
-  const navigation = useWatchNavigation();
-  return languageCode => {
-    packLibrary.installBundledPack(languageCode);
-    navigation.navigate('Install', { languageCode });
-  };
 }

@@ -1,18 +1,18 @@
-import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../../theme/typography';
+// Measuring text takes a second render, so the watch's text is fitted
+// from the approximate advance widths of Inter Medium, in em.
 
-// Measuring text takes a second render, so the preview and the strip are laid
-// out from the approximate advance widths of Inter Medium, in em.
-
-const LOWER_CASE_WIDTH = 0.585;
-const UPPER_CASE_WIDTH = 0.68;
+const LOWER_CASE_WIDTH = 0.575;
+const UPPER_CASE_WIDTH = 0.66;
 const EMOJI_WIDTH = 1.25;
 
 const WIDTH_GROUPS: [characters: string, width: number][] = [
   [" ijlíìîïīįıľļłI'’", 0.26],
   ['.,:;!|·', 0.3],
   ['frtřťț()[]/1', 0.37],
-  ['mwæœMWÆŒ@%…', 0.89],
+  ['bdghnopqu', 0.61],
+  ['CDGHNOQUV', 0.75],
+  ['mwæœM@%…', 0.89],
+  ['WÆŒ', 1],
   ['\uFE0F', 0],
   ['🏻🏼🏽🏾🏿', 0],
   // A zero-width joiner merges the emojis on both sides into one.
@@ -48,9 +48,4 @@ export function estimateTextWidth(text: string, fontSize: number): number {
     width += getCharacterWidth(character);
   }
   return width * fontSize;
-}
-
-/** Returns the number of dp per sp that `AppText` applies. */
-export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, type TextProps } from 'react-native';
 import { AppText } from '../../../../src/components/AppText';
 import { darkColors } from '../../../../src/theme/colors';
 import { fonts } from '../../../../src/theme/typography';
-import { useWatchScreen } from '../components/useWatchScreen';
+import { useWatchScreen } from './useWatchScreen';
 
 const FONT_SIZE_RATIO = 0.17;
 
@@ -12,6 +12,7 @@ export function RingValue(textProps: Omit<TextProps, 'style'>): ReactElement {
   const fontSize = Math.round(useWatchScreen().width * FONT_SIZE_RATIO);
   return (
     <AppText
+      testID="ring-value"
       {...textProps}
       allowFontScaling={false}
       style={[styles.value, { fontSize }]}

@@ -4,15 +4,19 @@ import { AppText } from '../../../../src/components/AppText';
 import { Icon, type IconName } from '../../../../src/components/Icon';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
-import {
-  CONTROL_COLORS,
-  type ControlVariant,
-} from '../components/controlColors';
-import type { ButtonAction } from '../components/EdgeButton';
-import { HapticPressable } from '../components/HapticPressable';
+import { CONTROL_COLORS, type ControlVariant } from './controlColors';
+import type { ButtonAction } from './EdgeButton';
+import { FilledPressable } from './FilledPressable';
 
 const HEIGHT_DP = 28;
 const VERTICAL_SLOP_DP = (MIN_TOUCH_TARGET_SIZE - HEIGHT_DP) / 2;
+const ICON_SIZE_DP = 18;
+const SMALL_ICON_SIZE_DP = 14;
+const TEXT_PADDING_DP = 10;
+
+/** The width that a chip needs besides its `text`. */
+export const CHIP_DECORATION_WIDTH_DP =
+  TEXT_PADDING_DP + SMALL_ICON_SIZE_DP + spacing.xs;
 
 export interface ToolbarChipProps extends ButtonAction {
   icon: IconName;
@@ -30,16 +34,11 @@ export function ToolbarChip({
 }: ToolbarChipProps): ReactElement {
   const colors = CONTROL_COLORS[variant];
   return (
-    <HapticPressable
-      aria-label={text ? `${label}, ${text}` : label}
+    <FilledPressable
+      aria-label={label}
       hitSlop={{ top: VERTICAL_SLOP_DP, bottom: VERTICAL_SLOP_DP }}
-      style={({ pressed }) => [
-        styles.chip,
-        text ? styles.withText : styles.iconOnly,
-        {
-          backgroundColor: colors[pressed ? 'pressedBackground' : 'background'],
-        },
-      ]}
+      colors={colors}
+      style={[styles.chip, text !== undefined && styles.withText]}
       onPress={onPress}
     >
       {text !== undefined && (
@@ -50,8 +49,12 @@ export function ToolbarChip({
           {text}
         </AppText>
       )}
-      <Icon name={icon} size={text ? 14 : 18} color={colors.label} />
-    </HapticPressable>
+      <Icon
+        name={icon}
+        size={text ? SMALL_ICON_SIZE_DP : ICON_SIZE_DP}
+        color={colors.label}
+      />
+    </FilledPressable>
   );
 }
 
@@ -60,14 +63,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET_SIZE,
     height: HEIGHT_DP,
     borderRadius: HEIGHT_DP / 2,
   },
-  iconOnly: { flexGrow: 1, minWidth: 32, maxWidth: MIN_TOUCH_TARGET_SIZE },
   withText: {
     flexShrink: 1,
-    minWidth: MIN_TOUCH_TARGET_SIZE,
-    paddingLeft: 10,
+    paddingLeft: TEXT_PADDING_DP,
     paddingRight: spacing.xs,
   },
   text: {
