@@ -2,12 +2,17 @@ import { expect, test } from '@playwright/test';
 import { WATCH_SCREEN_NAMES } from '../dev/preview/previewOptions';
 import {
   dragAcrossKeys,
-  getElementCenter,
   getKey,
   getSuggestion,
   spellText,
   tapKeys,
 } from './support/keyboard';
+import {
+  dragAcrossElement,
+  getElementCenter,
+  pauseClock,
+  tapElement,
+} from './support/pointer';
 import { openPreview } from './support/preview';
 
 for (const screen of WATCH_SCREEN_NAMES) {
@@ -36,7 +41,7 @@ test('a swipe across 4, 6 and 3 offers "home"', async ({ page }) => {
 
   const releaseMouse = await dragAcrossKeys(page, '463');
   await releaseMouse();
-  await getSuggestion(page, 'home').click();
+  await tapElement(getSuggestion(page, 'home'));
 
   await expect(hostText).toHaveText('Back home');
 });
@@ -51,6 +56,20 @@ test('the crown keeps the highlighted candidate in view', async ({ page }) => {
   await expect(watch.locator('[aria-selected=true]')).toBeInViewport({
     ratio: 0.9,
   });
+});
+
+test('dragging the strip scrolls it without choosing a word', async ({
+  page,
+}) => {
+  const { watch } = await openPreview(page, { field: 'text' });
+  await tapKeys(page, '4663');
+  await watch.getByTestId('suggestion-5').waitFor();
+  await pauseClock(page);
+
+  await dragAcrossElement(watch.getByTestId('suggestion-1'), -120, 0);
+
+  await expect(watch.getByTestId('suggestion-0')).not.toBeInViewport();
+  await expect(watch.getByTestId('preview-composing')).toHaveText('good');
 });
 
 test('a word added from the keyboard survives a reload', async ({ page }) => {
@@ -96,6 +115,7 @@ test.describe('on a touch screen', () => {
       id: 1,
       ...(await getElementCenter(getKey(page, '9'))),
     };
+    await pauseClock(page);
 
     for (const [type, touchPoints] of [
       ['touchStart', [firstFinger]],

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { tapKeys } from './support/keyboard';
+import { dragAcrossElement } from './support/pointer';
 import { openPreview } from './support/preview';
 import {
   changeSystemSetting,
@@ -23,7 +24,7 @@ test('a new user goes from the first run to a first message', async ({
   await pressControls(page, 'settings.setup.select');
   await changeSystemSetting(page, 'Nonet selected');
   await pressControls(page, 'settings.setup.addEnglish', 'common.done');
-  await expect(getControl(page, 'Add language, Done')).toBeVisible();
+  await expect(getControl(page, 'English, Done')).toBeVisible();
   await pressControls(page, 'common.done');
   await expect(getControl(page, 'Languages, English')).toBeVisible();
   await swipeBack(page);
@@ -61,4 +62,13 @@ test('the crown scrolls Home to its last row', async ({ page }) => {
   await rotateCrown(page, 2000);
 
   await expect(getControl(page, 'About')).toBeInViewport({ ratio: 1 });
+});
+
+test('dragging Home scrolls it without pressing a row', async ({ page }) => {
+  const { watch } = await openPreview(page, { surface: 'app' });
+  await getControl(page, 'Languages').hover();
+
+  await dragAcrossElement(watch, 0, -160);
+
+  await expect(getControl(page, 'Preferences')).toBeInViewport();
 });

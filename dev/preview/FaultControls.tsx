@@ -32,6 +32,15 @@ export function FaultControls({
         }}
       />
       <Checkbox
+        label="Bluetooth unsupported on the watch"
+        onChange={isUnsupported =>
+          transports.setBluetoothState(
+            'watch',
+            isUnsupported ? 'unsupported' : 'on',
+          )
+        }
+      />
+      <Checkbox
         label="Bluetooth permission denied"
         onChange={isDenied => {
           conditions.permissions.bluetooth = isDenied ? 'blocked' : 'granted';
@@ -44,6 +53,12 @@ export function FaultControls({
         label="Storage full"
         onChange={isFull => {
           conditions.isStorageFull = isFull;
+        }}
+      />
+      <Checkbox
+        label="No system keyboard settings"
+        onChange={isMissing => {
+          conditions.hasKeyboardSettings = !isMissing;
         }}
       />
       <Button

@@ -43,6 +43,10 @@ export function HostApp({
           editor.setEchoDelay(isSlow ? SLOW_ECHO_DELAY_MS : 0)
         }
       />
+      <Button
+        label="Select all"
+        onClick={() => editor.setSelection({ start: 0, end: text.length })}
+      />
       <Button label="Clear text" onClick={() => editor.setText('')} />
     </Card>
   );

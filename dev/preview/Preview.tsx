@@ -84,7 +84,7 @@ export function Preview({
         <h1>Nonet preview</h1>
         <Card title="Devices">
           <p className="hint">
-            Click or drag on the keys. The mouse wheel is the crown.
+            The mouse is a finger, and its wheel is the crown.
           </p>
           <Select
             label="Screen shape"

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { KeyboardApp } from '../../apps/watch/KeyboardApp';
 import { SettingsApp } from '../../apps/watch/SettingsApp';
 import type { WatchScreen } from '../../src/core/device/watchHardware';
+import { startDragScroll } from './dragScrolling';
 import type { PreviewWatch } from './previewDevices';
 import type { PreviewOptions } from './previewOptions';
 import { SystemKeyboardSettings } from './SystemKeyboardSettings';
@@ -44,8 +45,11 @@ export function WatchFrame({
   // React's wheel listeners are passive, so they cannot prevent the browser's scrolling.
   useEffect(() => {
     function rotateCrown(event: WheelEvent): void {
-      event.preventDefault();
-      watch.rotateCrown(event.deltaY * DP_PER_WHEEL_PIXEL);
+      // A sideways wheel is left to the browser, which scrolls the strip with it.
+      if (Math.abs(event.deltaY) > Math.abs(event.deltaX) && !event.shiftKey) {
+        event.preventDefault();
+        watch.rotateCrown(event.deltaY * DP_PER_WHEEL_PIXEL);
+      }
     }
     const frame = frameRef.current;
     frame?.addEventListener('wheel', rotateCrown, { passive: false });
@@ -57,6 +61,7 @@ export function WatchFrame({
       ref={frameRef}
       className={`device-frame ${screen.shape}`}
       data-testid="watch"
+      onPointerDownCapture={event => startDragScroll(event.nativeEvent)}
     >
       <div
         key={screen.width}

@@ -4,6 +4,7 @@ import { createDeviceConditions } from '../fakes/deviceConditions';
 import { createFakeTransportPair } from '../fakes/fakeFrameTransport';
 import { createFakeTextEditor } from '../fakes/fakeTextEditor';
 import { LINK_BYTES_PER_SECOND } from './FaultControls';
+import { applyFontScale } from './fontScale';
 import { HOST_FIELDS } from './hostFields';
 import { createInstallation } from './installation';
 import { Preview } from './Preview';
@@ -15,6 +16,9 @@ import {
 import { parsePreviewOptions } from './previewOptions';
 
 const options = parsePreviewOptions(window.location.search);
+if (options.fontScale !== '1') {
+  applyFontScale(Number(options.fontScale));
+}
 
 const environment: PreviewEnvironment = {
   conditions: createDeviceConditions(),

@@ -18,6 +18,11 @@ const previewOptionsSchema = z.object({
   phoneWidth: z.enum(PHONE_WIDTHS).default('360'),
   /** The system language of both devices. */
   language: z.enum(LANGUAGE_CODES).default('en'),
+  /** The system font scale of both devices. */
+  fontScale: z
+    .string()
+    .regex(/^\d(\.\d+)?$/)
+    .default('1'),
   /** What a watch without stored data starts with. */
   data: z.enum(['english', 'sample', 'none']).default('english'),
 });

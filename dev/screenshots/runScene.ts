@@ -7,7 +7,6 @@ import type { Variant } from './variants';
 
 const ANIMATION_DURATION_MS = 350;
 const ACTION_TIMEOUT_MS = 30_000;
-const INTER_X_HEIGHT_RATIO = 0.546;
 
 export interface CaptureSettings {
   browser: Browser;
@@ -15,13 +14,6 @@ export interface CaptureSettings {
   language: LanguageCode;
   fontScale: number;
   outputDirectory: string;
-}
-
-/** Browsers have no font scale. The excluded elements set `allowFontScaling` to false. */
-function createFontScaleStyle(fontScale: number): string {
-  return `.device-screen :is([dir], input):not([aria-hidden], [data-testid="keyboard"] *, [data-testid="pairing-code"]) {
-    font-size-adjust: ${INTER_X_HEIGHT_RATIO * fontScale} !important;
-  }`;
 }
 
 export async function runScene(
@@ -48,12 +40,14 @@ export async function runScene(
 
   try {
     await page.goto(
-      formatPreviewUrl({ ...scene.options, ...variant.options, language }),
+      formatPreviewUrl({
+        ...scene.options,
+        ...variant.options,
+        language,
+        fontScale: String(fontScale),
+      }),
     );
     await frame.waitFor();
-    if (fontScale !== 1) {
-      await page.addStyleTag({ content: createFontScaleStyle(fontScale) });
-    }
     await scene.run({ page, captureScreen });
   } finally {
     await page.close();

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
-import { getElementCenter } from './keyboard';
+import {
+  DRAG_STEP_COUNT,
+  dragAcrossElement,
+  getElementCenter,
+} from './pointer';
 import { createTranslator } from './translator';
 
-const DRAG_STEP_COUNT = 8;
 const SWIPE_DISTANCE_PX = 160;
 
 /** Finds a control of the focused screen by its label, without the detail that may follow it. */
@@ -30,13 +33,7 @@ export async function rotateCrown(page: Page, wheelDelta: number) {
 }
 
 export async function swipeBack(page: Page) {
-  const { x, y } = await getElementCenter(page.getByTestId('watch'));
-  await page.mouse.move(x - SWIPE_DISTANCE_PX / 2, y);
-  await page.mouse.down();
-  await page.mouse.move(x + SWIPE_DISTANCE_PX / 2, y, {
-    steps: DRAG_STEP_COUNT,
-  });
-  await page.mouse.up();
+  await dragAcrossElement(page.getByTestId('watch'), SWIPE_DISTANCE_PX, 0);
 }
 
 /** Drags the handle of one row onto that of another, and leaves the mouse button down. */

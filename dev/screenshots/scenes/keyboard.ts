@@ -1,4 +1,5 @@
 import { dragAcrossKeys, getKey, tapKeys } from '../../../e2e/support/keyboard';
+import { pauseClock } from '../../../e2e/support/pointer';
 import type { Scene } from '../scene';
 
 function createTypingScene(
@@ -12,9 +13,10 @@ function createTypingScene(
     options,
     async run({ page, captureScreen }) {
       // Stopped timers keep a multi-tap cycle open for the picture.
-      await page.clock.install({ time: 0 });
-      await page.clock.pauseAt(Date.now());
-      await tapKeys(page, keys);
+      await pauseClock(page);
+      for (const key of keys) {
+        await getKey(page, key).click();
+      }
       await captureScreen(name);
     },
   };
@@ -46,6 +48,15 @@ export const scenes: Scene[] = [
     { data: 'none', field: 'search' },
     '',
   ),
+  {
+    name: 'keyboard-selection',
+    device: 'watch',
+    options: { text: 'See you' },
+    async run({ page, captureScreen }) {
+      await page.getByRole('button', { name: 'Select all' }).click();
+      await captureScreen('keyboard-selection');
+    },
+  },
   {
     name: 'keyboard-touch',
     device: 'watch',

@@ -1,10 +1,7 @@
 import type { Route } from '@playwright/test';
-import {
-  getKey,
-  longPressElement,
-  spellText,
-  tapKeys,
-} from '../../../e2e/support/keyboard';
+import { getKey, spellText, tapKeys } from '../../../e2e/support/keyboard';
+import { longPressElement, pauseClock } from '../../../e2e/support/pointer';
+import { getControl } from '../../../e2e/support/watchApp';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -25,6 +22,20 @@ export const scenes: Scene[] = [
       await tapKeys(page, '4663');
       await longPressElement(page.getByTestId('suggestion-2'));
       await captureScreen('panel-hide-word');
+    },
+  },
+  {
+    name: 'panel-install',
+    device: 'watch',
+    options: { data: 'none' },
+    async run({ page, captureScreen }) {
+      await page.getByTestId('chip-installLanguage').click();
+      await getControl(page, 'English').waitFor();
+      await captureScreen('panel-install');
+      await page.getByLabel('Storage full').click();
+      await getControl(page, 'English').click();
+      await page.getByTestId('watch').getByRole('heading').waitFor();
+      await captureScreen('panel-install-failed');
     },
   },
   {
@@ -60,6 +71,8 @@ export const scenes: Scene[] = [
       await captureScreen('panel-emoji-people');
       await longPressElement(page.getByTestId('emoji-✋'));
       await captureScreen('panel-emoji-skin-tones');
+      // Keeps the field's text on screen for the picture.
+      await pauseClock(page);
       await page.getByTestId('emoji-✋🏽').click();
       await captureScreen('panel-emoji-inserted');
     },

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPhoneApp, type PhoneApp } from '../../../e2e/support/phoneApp';
+import { pauseClock } from '../../../e2e/support/pointer';
 import { pressControls } from '../../../e2e/support/watchApp';
 import type { Scene } from '../scene';
 
@@ -64,6 +65,8 @@ export const scenes: Scene[] = [
       await captureScreen('pairing-bluetooth-off');
       await page.getByLabel('Bluetooth permission denied').click();
       await captureScreen('pairing-permission');
+      await page.getByLabel('Bluetooth unsupported on the watch').click();
+      await captureScreen('pairing-bluetooth-unavailable');
     },
   },
   {
@@ -86,7 +89,9 @@ export const scenes: Scene[] = [
       await page.getByLabel('Slow link').click();
       await page.getByLabel('Link lost').click();
       await page.getByTestId('transfer-done').waitFor();
+      await pauseClock(page);
       await captureScreen('transfer-done');
+      await page.clock.resume();
       await page.getByLabel('Slow link').click();
       await phone.pressButton('phone.packs.install', { language: 'Deutsch' });
       await page.getByTestId('transfer-sending').waitFor();

@@ -53,7 +53,11 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { surface: 'app' },
     async run({ page, captureScreen }) {
+      await page.route('**/*.json', route => route.abort());
       await pressControls(page, 'settings.help.title');
+      await captureScreen('app-help-failed');
+      await page.unrouteAll();
+      await pressControls(page, 'common.retry');
       await captureScreen('app-help');
       await page.getByTestId('watch').getByRole('button').first().click();
       await captureScreen('app-help-article');
@@ -70,6 +74,8 @@ export const scenes: Scene[] = [
       await captureScreen('app-about');
       await pressControls(page, 'settings.about.licenses');
       await captureScreen('app-about-licenses');
+      await rotateCrown(page, 500);
+      await captureScreen('app-about-licenses-scrolled');
     },
   },
 ];

@@ -59,7 +59,10 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { surface: 'app', data: 'none' },
     async run({ page, captureScreen }) {
-      await pressControls(page, 'settings.setup.skip');
+      await page.getByLabel('No system keyboard settings').click();
+      await pressControls(page, 'settings.setup.enable');
+      await captureScreen('app-first-run-manual-steps');
+      await pressControls(page, 'common.done', 'settings.setup.skip');
       await captureScreen('app-home-not-set-up');
       for (const section of ['languages', 'dictionary', 'aliases'] as const) {
         await pressControls(page, `settings.${section}.title`);
