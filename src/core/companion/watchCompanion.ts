@@ -122,7 +122,7 @@ export async function createWatchCompanion(
   }
 
   link.isConnected.subscribe(reportLanguages);
-  link.onLost(transferServer.markInterrupted);
+  link.isConnected.subscribe(transferServer.handleConnectionChange);
   link.onUnpaired(transferServer.clear);
   const unsubscribe = dataAccess.onLanguagesChange(reportLanguages);
 

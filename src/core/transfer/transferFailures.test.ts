@@ -66,6 +66,18 @@ test('cancelling on the phone ends the job on both devices and leaves the earlie
   expectWatchUnchanged();
 });
 
+test('a cancel while the link is lost ends the job on the watch after reconnection', async () => {
+  const { transports, watch, phone, jobId } = await startPackUpdate();
+  transports.setInRange(false);
+  await flushLink();
+
+  phone.companion.removeJob(jobId);
+  transports.setInRange(true);
+  await waitForReconnection();
+
+  expect(watch.companion.job.getValue()).toBeNull();
+});
+
 test.each([
   ['a checksum mismatch', corruptPartialFile],
   ['a cancel on the watch', ({ watch }) => watch.companion.removeJob()],

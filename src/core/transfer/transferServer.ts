@@ -35,11 +35,15 @@ export interface TransferServer {
   /** The latest job, until it is cancelled or dismissed. */
   job: Observable<TransferJob | null>;
   handlers: RequestHandlers<typeof TRANSFER_REQUESTS>;
-  markInterrupted(): void;
+  /**
+   * A loss interrupts the running job. The next connection dismisses that job,
+   * because the phone either begins it again or has cancelled it.
+   */
+  handleConnectionChange(isConnected: boolean): void;
   /** Cancels a job in the state 'sending', or dismisses one that has ended. */
   removeJob(): void;
   /** Removes the job and its file. */
-  clear(): Promise<void>;
+  clear(): void;
 }
 
 export function createTransferServer(
@@ -191,10 +195,12 @@ export function createTransferServer(
   return {
     job,
     handlers,
-    markInterrupted() {
+    handleConnectionChange(isConnected) {
       const currentJob = job.getValue();
-      if (currentJob?.state === 'sending') {
+      if (!isConnected && currentJob?.state === 'sending') {
         updateJob(currentJob.id, { state: 'failed', errorCode: 'linkLost' });
+      } else if (isConnected && currentJob?.errorCode === 'linkLost') {
+        job.setValue(null);
       }
     },
     removeJob() {
@@ -206,7 +212,10 @@ export function createTransferServer(
     },
     clear() {
       job.setValue(null);
-      return enqueueTask(() => fileStorage.removePath(TRANSFER_DIRECTORY));
+      // The next job removes a file that remains.
+      enqueueTask(() => fileStorage.removePath(TRANSFER_DIRECTORY)).catch(
+        () => {},
+      );
     },
   };
 }
