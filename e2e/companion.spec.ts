@@ -58,3 +58,24 @@ test('moves every word to a new watch and a new phone through a backup file', as
     await expect(getControl(page, word)).toBeAttached();
   }
 });
+
+test('finishes queued packs after the link was lost during an install', async ({
+  page,
+}) => {
+  const { phone } = await openPreview(page, { surface: 'app' });
+  const phoneApp = await createPhoneApp(page);
+  await getControl(page, 'Pairing').click();
+  await phoneApp.pairWithWatch();
+  await phoneApp.pressText('phone.packs.title');
+  await page.getByLabel('Slow link').check();
+  await phoneApp.pressButton('phone.packs.install', { language: 'Español' });
+  await phoneApp.pressButton('phone.packs.install', { language: 'Frysk' });
+
+  await page.getByLabel('Link lost').check();
+  await phoneApp.getText('phone.transfer.errors.linkLost').waitFor();
+  await page.getByLabel('Slow link').uncheck();
+  await page.getByLabel('Link lost').uncheck();
+
+  await phone.getByLabel('Frysk is installed').waitFor();
+  await expect(phone.getByLabel('Español is installed')).toBeVisible();
+});

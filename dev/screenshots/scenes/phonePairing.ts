@@ -39,12 +39,22 @@ export const scenes = [
     await phone.getText('phone.pair.successHint').waitFor();
     await captureScreen('pair-success');
     await phone.pressButton('common.done');
+    await page.getByTestId('phone').getByText('gone').waitFor();
     await captureScreen('home');
+    await phone.pressText('phone.connection.connected');
+    await captureScreen('watch');
+    await phone.pressButton('common.back');
+    await page.getByLabel('Bluetooth off').check();
+    await captureScreen('home-bluetooth-off');
     await page.getByLabel('Link lost').check();
+    await page.getByLabel('Bluetooth off').uncheck();
     await captureScreen('home-not-connected');
     await phone.pressText('phone.connection.notConnected');
     await captureScreen('watch-not-connected');
     await phone.pressText('phone.watch.unpair');
     await captureScreen('watch-unpair');
+    await phone.pressButton('phone.watch.unpair');
+    await phone.getText('phone.connection.notPaired').waitFor();
+    await captureScreen('watch-unpaired');
   }),
 ];

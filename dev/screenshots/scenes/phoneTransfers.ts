@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createPhoneScene } from '../phoneScene';
+
+const BACKUP = readFileSync('test/fixtures/backup-v1.zip');
 
 export const scenes = [
   createPhoneScene('phone-packs', async (phone, { page, captureScreen }) => {
@@ -18,6 +21,28 @@ export const scenes = [
     await captureScreen('packs-failed');
     await phone.fillField('phone.packs.search', 'Klingon');
     await captureScreen('packs-no-match');
+    await phone.pressButton('common.back');
+    await captureScreen('home-interrupted');
+  }),
+  createPhoneScene('phone-restore', async (phone, { page, captureScreen }) => {
+    await phone.pairWithWatch();
+    await phone.pressText('phone.backup.title');
+    await phone.pickFile('phone.backup.import', 'backup.zip', BACKUP);
+    await phone.pressButton('phone.backup.restore');
+    await page.getByLabel('Storage full').check();
+    await phone.pressButton('phone.backup.confirmRestore');
+    await phone.getText('common.retry').waitFor();
+    await captureScreen('backup-restore-failed');
+    await page.getByLabel('Storage full').uncheck();
+    await phone.pressButton('common.retry');
+    await phone.getText('phone.summary.installMissing').waitFor();
+    await captureScreen('backup-missing-languages');
+    await page.getByLabel('Slow link').check();
+    await phone.pressButton('phone.summary.installMissing');
+    await captureScreen('packs-from-backup');
+    await phone.pressButton('common.back');
+    await phone.pressButton('common.back');
+    await captureScreen('home-sending');
   }),
   createPhoneScene('phone-backup', async (phone, { page, captureScreen }) => {
     await phone.pairWithWatch();

@@ -1,7 +1,14 @@
+import { MAX_ALIAS_COUNT } from '../../../src/core/dictionary/aliases';
 import { createPhoneScene } from '../phoneScene';
 
 const WORD_LIST = Buffer.from(
   'parkrun\nOkonomiyaki\nice cream\nomw;On my way!\nparkrun\nsig;Best wishes, Ana\n',
+);
+const OVERLONG_ALIAS_LIST = Buffer.from(
+  Array.from(
+    { length: MAX_ALIAS_COUNT + 1 },
+    (_, index) => `r${index},Room ${index}`,
+  ).join('\n'),
 );
 
 export const scenes = [
@@ -43,6 +50,18 @@ export const scenes = [
       Buffer.from('café', 'latin1'),
     );
     await captureScreen('import-refused');
+    await phone.pickFile(
+      'phone.import.chooseFile',
+      'aliases.csv',
+      OVERLONG_ALIAS_LIST,
+    );
+    await captureScreen('import-over-limit');
+    await phone.pickFile(
+      'phone.import.chooseFile',
+      'notes.txt',
+      Buffer.from('Buy milk\nCall Ana'),
+    );
+    await captureScreen('import-nothing');
     await phone.pickFile('phone.import.chooseFile', 'my-words.csv', WORD_LIST);
     await captureScreen('import-summary');
     await phone.pressButton('phone.import.confirm');

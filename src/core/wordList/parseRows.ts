@@ -67,7 +67,8 @@ function checkEntryCount(entryCount: number): void {
 export function parseRows(fileText: string): Row[] {
   const text = fileText
     .replace(/\r\n?/g, '\n')
-    .replace(INVISIBLE_CHARACTER_PATTERN, '');
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .trimEnd();
   const delimiter = detectDelimiter(text);
   const meanLineLength = Math.ceil(text.length / text.split('\n').length);
   const rows: Row[] = [];

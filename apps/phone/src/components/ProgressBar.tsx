@@ -42,5 +42,5 @@ export function ProgressBar({
 
 const styles = StyleSheet.create({
   bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
-  track: { marginTop: 6 },
+  track: { marginVertical: 6 },
 });

@@ -49,7 +49,7 @@ export function BackupCard({
     <Card>
       <ListRow
         title={formatDate(backup.createdAt)}
-        subtitle={`${backup.watchName} · ${counts}`}
+        subtitle={`${backup.watchName}\n${counts}`}
         leading={<RowIcon icon="folder-zip-outline" accent="amber" />}
         trailing={
           !isExpanded && (

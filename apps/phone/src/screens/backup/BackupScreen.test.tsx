@@ -46,7 +46,7 @@ test('lists an imported backup with its contents', async () => {
   await importBackup();
 
   expect(
-    screen.getByText('Pixel Watch 3 · 2 words · 1 alias'),
+    screen.getByText('Pixel Watch 3\n2 words · 1 alias'),
   ).toBeOnTheScreen();
 });
 

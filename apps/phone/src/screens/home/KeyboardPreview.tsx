@@ -18,7 +18,7 @@ const LAYOUT = computeKeyboardLayout({
 });
 
 /** The watch's own keyboard view, typing one word when it appears and on each press. */
-export const KeyboardPreview = memo(function KeyboardPreview(): ReactElement {
+export const KeyboardPreview = memo((): ReactElement => {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [frameIndex, setFrameIndex] = useState(0);

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { isBluetoothReady } from '../../../../../src/core/link/bluetoothAccess';
+import { isJobRunning } from '../../../../../src/core/transfer/transferJob';
 import { spacing } from '../../../../../src/theme/spacing';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConnectionBadge } from '../../components/ConnectionBadge';
 import { PhoneText } from '../../components/PhoneText';
 import { BluetoothNotice } from '../../components/transfer/BluetoothNotice';
+import { KeepOpenHint } from '../../components/transfer/KeepOpenHint';
 import { PairAgainButton } from '../../components/transfer/PairAgainButton';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import { usePhoneNavigation } from '../../navigation/routes';
@@ -72,6 +74,7 @@ export function WatchCard(): ReactElement {
         <KeyboardPreview />
         {state.watchName === null ? <Welcome /> : <WatchStatus />}
         {isLost && isBluetoothReady(state) && <ReconnectionHint />}
+        {state.jobs.some(isJobRunning) && <KeepOpenHint />}
       </Card>
       {isLost && !isBluetoothReady(state) && <BluetoothNotice />}
     </>

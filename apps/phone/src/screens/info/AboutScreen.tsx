@@ -5,6 +5,7 @@ import { Logo } from '../../../../../src/components/Logo';
 import {
   DATA_CREDITS,
   SOFTWARE_CREDITS,
+  type Credit,
 } from '../../../../../src/core/help/credits';
 import { spacing } from '../../../../../src/theme/spacing';
 import { Card } from '../../components/Card';
@@ -15,6 +16,16 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
+
+function renderCredit({ name, author, license, url }: Credit): ReactElement {
+  return (
+    <ListRow key={name} title={name} subtitle={`${author} · ${license}`}>
+      <PhoneText selectable variant="secondary" color="textSecondary">
+        {url}
+      </PhoneText>
+    </ListRow>
+  );
+}
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,20 +49,11 @@ export function AboutScreen(): ReactElement {
           title={t('phone.about.privacyTitle')}
           message={t('phone.about.privacyMessage')}
         />
-        <RowGroup title={t('phone.about.credits')}>
-          {[...DATA_CREDITS, ...SOFTWARE_CREDITS].map(
-            ({ name, author, license, url }) => (
-              <ListRow
-                key={name}
-                title={name}
-                subtitle={`${author} · ${license}`}
-              >
-                <PhoneText selectable variant="secondary" color="textSecondary">
-                  {url}
-                </PhoneText>
-              </ListRow>
-            ),
-          )}
+        <RowGroup title={t('settings.about.data')}>
+          {DATA_CREDITS.map(renderCredit)}
+        </RowGroup>
+        <RowGroup title={t('settings.about.software')}>
+          {SOFTWARE_CREDITS.map(renderCredit)}
         </RowGroup>
       </ScrollContent>
     </Screen>

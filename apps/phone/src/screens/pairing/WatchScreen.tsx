@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isBluetoothReady } from '../../../../../src/core/link/bluetoothAccess';
+import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorDialog } from '../../components/ErrorDialog';
 import { NavigationRow } from '../../components/NavigationRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { StateCard } from '../../components/StateCard';
 import { BluetoothNotice } from '../../components/transfer/BluetoothNotice';
-import { ConnectionNotice } from '../../components/transfer/ConnectionNotice';
 import { useCompanionState } from '../../hooks/useCompanionState';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhoneRuntime } from '../../runtime/PhoneProvider';
@@ -61,7 +62,17 @@ export function WatchScreen({
     >
       <ScrollContent>
         {watchName === null ? (
-          <ConnectionNotice />
+          <StateCard
+            icon="watch"
+            accent="blue"
+            title={t('phone.connection.notPaired')}
+            message={t('phone.home.welcomeMessage')}
+          >
+            <Button
+              label={t('phone.pair.title')}
+              onPress={() => navigation.navigate('Pair')}
+            />
+          </StateCard>
         ) : (
           <>
             {!isBluetoothReady(state) && <BluetoothNotice />}
