@@ -51,13 +51,13 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   da: createRecipe('da', {
     tesseract: 'dan',
     subtitles: { source: 'mostCommonWords', name: 'danish' },
-    maxWordCount: 200_000,
+    maxWordCount: 250_000,
   }),
   de: createRecipe('de', {
     tesseract: 'deu',
     subtitles: { source: 'mostCommonWords', name: 'german' },
     capitalizesNouns: true,
-    maxWordCount: 220_000,
+    maxWordCount: 280_000,
   }),
   en: createRecipe('en', {
     dictionaries: ['en', 'en-gb'],
@@ -72,18 +72,18 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
     tesseract: 'spa',
     subtitles: { source: 'mostCommonWords', name: 'spanish' },
     locales: ['es', 'es-ES'],
-    maxWordCount: 180_000,
+    maxWordCount: 220_000,
   }),
   fr: createRecipe('fr', {
     tesseract: 'fra',
     subtitles: { source: 'pyspellchecker', name: 'fr' },
-    maxWordCount: 170_000,
+    maxWordCount: 200_000,
   }),
   fy: createRecipe('fy', {
     frequencySource: { code: 'nl', rules: dutchToFrisian },
     tesseract: 'fry',
     locales: ['fy', 'fy-NL'],
-    maxWordCount: 180_000,
+    maxWordCount: 240_000,
     maxBigramCount: 70_000,
     license: 'GPL-3.0-only',
   }),
@@ -100,18 +100,18 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   lv: createRecipe('lv', {
     tesseract: 'lav',
     subtitles: { source: 'mostCommonWords', name: 'latvian' },
-    maxWordCount: 300_000,
+    maxWordCount: 400_000,
   }),
   nl: createRecipe('nl', {
     tesseract: 'nld',
     subtitles: { source: 'mostCommonWords', name: 'dutch' },
-    maxWordCount: 160_000,
+    maxWordCount: 180_000,
   }),
   no: createRecipe('nb', {
     tesseract: 'nor',
     subtitles: { source: 'mostCommonWords', name: 'norwegian' },
     locales: ['nb', 'nb_NO', 'nb-NO'],
-    maxWordCount: 200_000,
+    maxWordCount: 230_000,
   }),
   pl: createRecipe('pl', {
     tesseract: 'pol',
@@ -128,7 +128,7 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   ro: createRecipe('ro', {
     tesseract: 'ron',
     subtitles: { source: 'mostCommonWords', name: 'romanian' },
-    maxWordCount: 200_000,
+    maxWordCount: 280_000,
   }),
   sk: createRecipe('sk', {
     tesseract: 'slk',
@@ -138,17 +138,17 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   sl: createRecipe('sl', {
     tesseract: 'slv',
     subtitles: { source: 'mostCommonWords', name: 'slovenian' },
-    maxWordCount: 260_000,
+    maxWordCount: 330_000,
   }),
   sv: createRecipe('sv', {
     tesseract: 'swe',
     subtitles: { source: 'mostCommonWords', name: 'swedish' },
     locales: ['sv', 'sv-SE'],
-    maxWordCount: 190_000,
+    maxWordCount: 210_000,
   }),
   tr: createRecipe('tr', {
     tesseract: 'tur',
     subtitles: { source: 'mostCommonWords', name: 'turkish' },
-    maxWordCount: 360_000,
+    maxWordCount: 330_000,
   }),
 };

@@ -2,7 +2,7 @@ import { findMinWeight, type Weights } from '../weights';
 
 const SPOKEN_SHARE = 0.55;
 /** Limits the names of film characters, scanning errors and fragments such as "didn". */
-const MAX_SPOKEN_TO_WRITTEN_RATIO = 5;
+const MAX_SPOKEN_TO_WRITTEN_RATIO = 15;
 
 /** Mixes written and spoken word probabilities, as messages do. */
 export function blendFrequencies(written: Weights, spoken: Weights): Weights {
