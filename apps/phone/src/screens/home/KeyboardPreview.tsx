@@ -18,7 +18,7 @@ const LAYOUT = computeKeyboardLayout({
 });
 
 /** The watch's own keyboard view, typing one word when it appears and on each press. */
-export const KeyboardPreview = memo((): ReactElement => {
+function UnmemoizedKeyboardPreview(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [frameIndex, setFrameIndex] = useState(0);
@@ -61,7 +61,9 @@ export const KeyboardPreview = memo((): ReactElement => {
       </WatchFace>
     </Pressable>
   );
-});
+}
+
+export const KeyboardPreview = memo(UnmemoizedKeyboardPreview);
 
 const styles = StyleSheet.create({
   keyboard: { pointerEvents: 'none' },

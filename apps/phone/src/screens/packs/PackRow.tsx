@@ -20,40 +20,40 @@ interface PackRowProps {
   job?: TransferJob;
 }
 
-export const PackRow = memo(
-  ({ language, isInstalled, job }: PackRowProps): ReactElement => {
-    const { t } = useTranslation();
-    const palette = usePalette();
-    const { code, name, translatedName } = language;
-    const badge = <LanguageBadge languageCode={code} />;
+function UnmemoizedPackRow({
+  language,
+  isInstalled,
+  job,
+}: PackRowProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { code, name, translatedName } = language;
+  const badge = <LanguageBadge languageCode={code} />;
 
-    if (job) {
-      return <JobRow job={job} title={name} leading={badge} />;
-    }
-    const size = formatFileSize(getBundledPack(code).archiveSize, t);
-    return (
-      <ListRow
-        title={name}
-        subtitle={joinDetails(translatedName, size)}
-        leading={badge}
-        trailing={
-          isInstalled ? (
-            <View
-              accessible
-              role="img"
-              aria-label={t('phone.packs.installed', { language: name })}
-            >
-              <Icon
-                name="check-circle"
-                size={24}
-                color={palette.accents.green}
-              />
-            </View>
-          ) : (
-            <InstallButton language={language} />
-          )
-        }
-      />
-    );
-  },
-);
+  if (job) {
+    return <JobRow job={job} title={name} leading={badge} />;
+  }
+  const size = formatFileSize(getBundledPack(code).archiveSize, t);
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(translatedName, size)}
+      leading={badge}
+      trailing={
+        isInstalled ? (
+          <View
+            accessible
+            role="img"
+            aria-label={t('phone.packs.installed', { language: name })}
+          >
+            <Icon name="check-circle" size={24} color={palette.accents.green} />
+          </View>
+        ) : (
+          <InstallButton language={language} />
+        )
+      }
+    />
+  );
+}
+
+export const PackRow = memo(UnmemoizedPackRow);
