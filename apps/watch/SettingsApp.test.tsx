@@ -130,7 +130,7 @@ describe('storage notices', () => {
   test('reports quarantined data until it is dismissed', async () => {
     const watch = await createConfiguredWatch();
     await waitForTransition();
-    watch.memory.values.set('persist:aliases', '{');
+    watch.memory.values.set('persist:aliases/entries', '{');
     await renderWatchApp(await restartTestWatch(watch));
 
     await pressControls('Damaged data', 'Dismiss');

@@ -1,15 +1,13 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import {
-  getStoredState,
-  KEY_PREFIX,
   persistReducer,
-  type PersistConfig,
   type PersistedState,
+  type PersistState,
   type Storage,
 } from 'redux-persist';
 import type { KeyValueStorage } from '../core/storage/keyValueStorage';
-import { quarantineValue } from '../core/storage/quarantine';
 import type { ParsedSlice, SliceFormat } from './sliceFormat';
+import { createSliceStorage, type SliceFields } from './sliceStorage';
 import type { WriteQueue } from './writeQueue';
 
 export interface PersistenceOptions {
@@ -19,72 +17,59 @@ export interface PersistenceOptions {
   writeQueue: WriteQueue;
 }
 
-const UNREADABLE_SLICE: ParsedSlice<never> = {
-  state: undefined,
-  isComplete: false,
-};
-
-async function readSlice<State>(
-  config: PersistConfig<State>,
+function parseSlice<State>(
+  storedFields: SliceFields,
   format: SliceFormat<State>,
-): Promise<ParsedSlice<State>> {
-  try {
-    const storedState = (await getStoredState(config)) as PersistedState;
-    if (storedState === undefined) {
-      return { state: undefined, isComplete: true };
-    }
-    const { _persist: metadata, ...fields } = storedState;
-    return metadata.version === format.version
-      ? format.parseState(fields)
-      : UNREADABLE_SLICE;
-  } catch {
-    return UNREADABLE_SLICE;
+): ParsedSlice<State> {
+  if (Object.keys(storedFields).length === 0) {
+    return { state: undefined, isComplete: true };
   }
+  const { _persist: metadata, ...fields } = storedFields;
+  return (metadata as PersistState | undefined)?.version === format.version
+    ? format.parseState(fields)
+    : { state: undefined, isComplete: false };
 }
 
-/** Persists one slice under its own key, and quarantines stored data that fails validation. */
+/** Persists one slice, and quarantines stored data that fails validation. */
 export function persistSlice<State extends object>(
   reducer: Reducer<State>,
   format: SliceFormat<State>,
   { keyValueStorage, onInvalidData, writeQueue }: PersistenceOptions,
 ): Reducer<State> {
+  const { key, version, throttleMs } = format;
+  const sliceStorage = createSliceStorage(key, keyValueStorage, writeQueue);
   // Stays false if invalid data could not be quarantined, so that it is not overwritten.
   let isWritable = false;
 
   const storage: Storage = {
-    getItem: async key => keyValueStorage.getString(key),
-    async setItem(key, value) {
-      if (isWritable) {
-        await writeQueue.enqueueValue(key, value);
-      }
-    },
-    removeItem: async key => keyValueStorage.removeKey(key),
+    getItem: async () => sliceStorage.readFields(),
+    setItem: async (_, fields) =>
+      isWritable && sliceStorage.writeFields(fields),
+    removeItem: () => sliceStorage.writeFields({}),
   };
 
-  async function loadState(
-    config: PersistConfig<State>,
-  ): Promise<PersistedState> {
-    const { state, isComplete } = await readSlice(config, format);
+  async function getStoredState(): Promise<PersistedState> {
+    const { state, isComplete } = parseSlice(
+      await storage.getItem(key),
+      format,
+    );
     if (!isComplete) {
       onInvalidData();
-      quarantineValue(keyValueStorage, KEY_PREFIX + format.key);
+      sliceStorage.quarantineFields();
     }
     isWritable = true;
-    return (
-      state && {
-        ...state,
-        _persist: { version: format.version, rehydrated: true },
-      }
-    );
+    return state && { ...state, _persist: { version, rehydrated: true } };
   }
 
   return persistReducer(
     {
-      key: format.key,
-      version: format.version,
-      throttle: format.throttleMs,
+      key,
+      version,
+      throttle: throttleMs,
       storage,
-      getStoredState: loadState,
+      getStoredState,
+      // By default every write would serialise the whole slice.
+      serialize: false,
       // The default timeout would replace slowly loading data with the initial state.
       timeout: 0,
     },

@@ -2,8 +2,11 @@ import type { KeyValueStorage } from '../core/storage/keyValueStorage';
 
 /** Keeps the latest unwritten value of each key, so that a failed write is repeated. */
 export interface WriteQueue {
-  enqueueValue(key: string, value: string): Promise<unknown>;
-  /** Returns false if a value could not be written. */
+  /** A null value removes its key. */
+  enqueueValues(
+    entries: [key: string, value: string | null][],
+  ): Promise<unknown>;
+  /** Writes in order, and returns false at the first failure. */
   writePendingValues(): boolean;
 }
 
@@ -11,23 +14,28 @@ export function createWriteQueue(
   storage: KeyValueStorage,
   onWriteFailure: () => void,
 ): WriteQueue {
-  const pendingValues = new Map<string, string>();
+  const pendingValues = new Map<string, string | null>();
 
   function writePendingValues(): boolean {
-    for (const [key, value] of pendingValues) {
-      try {
-        storage.setString(key, value);
+    try {
+      for (const [key, value] of pendingValues) {
+        if (value === null) {
+          storage.removeKey(key);
+        } else {
+          storage.setString(key, value);
+        }
         pendingValues.delete(key);
-      } catch {
-        onWriteFailure();
       }
+      return true;
+    } catch {
+      onWriteFailure();
+      return false;
     }
-    return pendingValues.size === 0;
   }
 
   return {
-    enqueueValue(key, value) {
-      pendingValues.set(key, value);
+    enqueueValues(entries) {
+      entries.forEach(([key, value]) => pendingValues.set(key, value));
       // redux-persist flushes inside a reducer, where `onWriteFailure` must not dispatch.
       return Promise.resolve().then(writePendingValues);
     },

@@ -113,7 +113,7 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { surface: 'app' },
     async run({ page, captureScreen }) {
-      await damageMemory(page, 'values', 'persist:aliases');
+      await damageMemory(page, 'values', 'persist:aliases/entries');
       await damageMemory(page, 'files', 'packs/en.pack');
       await page.reload();
       await getControl(page, 'English').waitFor();

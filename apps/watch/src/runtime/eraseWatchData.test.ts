@@ -8,7 +8,7 @@ test('leaves no user text in storage, quarantined copies included', async () => 
   const { runtime, store, services, memory } = await createTestWatch();
   await loadSampleData(runtime);
   await store.flushStorage();
-  quarantineValue(services.keyValueStorage, 'persist:words');
+  quarantineValue(services.keyValueStorage, 'persist:aliases/entries');
 
   await eraseWatchData(runtime);
 

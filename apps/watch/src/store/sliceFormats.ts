@@ -19,7 +19,7 @@ import type { RecentsState } from './recentsSlice';
 import type { SetupState } from './setupSlice';
 import { parseBigramTable, parseWordTable } from './tableParsers';
 
-const LEARNING_THROTTLE_MS = 3000;
+const LEARNING_THROTTLE_MS = 1000;
 
 export const PREFERENCES_FORMAT: SliceFormat<Preferences> = {
   key: 'preferences',

@@ -1,5 +1,8 @@
 import type { Bigram } from '../../../../src/core/dictionary/bigramTable';
-import type { GroupedTable } from '../../../../src/core/dictionary/groupedTable';
+import type {
+  Bucket,
+  GroupedTable,
+} from '../../../../src/core/dictionary/groupedTable';
 import type { Word } from '../../../../src/core/dictionary/wordTable';
 import { LANGUAGE_CODES } from '../../../../src/core/languages/languageCodes';
 import type { StateParser } from '../../../../src/persistence/sliceFormat';
@@ -37,7 +40,7 @@ function createTableParser<Entry>(
   isEntry: (entry: UncheckedEntry<Entry>) => boolean,
 ): StateParser<GroupedTable<Entry>> {
   return storedBuckets => {
-    const table: Record<string, Record<string, Entry[]>> = {};
+    const table: Record<string, Bucket<Entry>> = {};
     let isComplete = true;
     for (const [bucketKey, storedBucket] of Object.entries(storedBuckets)) {
       if (typeof storedBucket !== 'object' || storedBucket === null) {
@@ -48,8 +51,12 @@ function createTableParser<Entry>(
       const validGroups = groups.filter(
         ([, group]) => Array.isArray(group) && group.every(isEntry),
       );
-      isComplete &&= validGroups.length === groups.length;
-      table[bucketKey] = Object.fromEntries(validGroups);
+      const isValid = validGroups.length === groups.length;
+      isComplete &&= isValid;
+      // A bucket that keeps its identity is not written back.
+      table[bucketKey] = isValid
+        ? (storedBucket as Bucket<Entry>)
+        : Object.fromEntries(validGroups);
     }
     return { state: table, isComplete };
   };

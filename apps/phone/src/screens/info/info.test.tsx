@@ -45,7 +45,7 @@ test('applies the interface language at once', async () => {
 
 test('reports stored data that cannot be read', async () => {
   const memory = createDeviceMemory();
-  memory.values.set('persist:unsentList', '{');
+  memory.values.set('persist:unsentList/words', '{');
 
   await renderPhoneApp({ memory });
 
