@@ -8,13 +8,16 @@ import type { ButtonAction } from './EdgeButton';
 import { FilledPressable } from './FilledPressable';
 import { FittedText } from './FittedText';
 import { ROW_RADIUS } from './rimGeometry';
-import { useRowWidth } from './useWatchScreen';
+import { useRowWidth, useWatchScreen } from './useWatchScreen';
 
 const HIT_SLOP_DP = spacing.xs;
 const PADDING_DP = spacing.sm + spacing.xs;
 const ICON_SIZE_DP = 18;
-/** Clears the rim above an `EdgeButton`. */
-const MAX_WIDTH_RATIO = 0.92;
+/** Fractions of the row width. A round screen narrows above its `EdgeButton`. */
+const WIDTH_RATIOS = {
+  round: { min: 0.8, max: 0.92 },
+  square: { min: 1, max: 1 },
+};
 
 interface PillButtonProps extends ButtonAction {
   icon?: IconName;
@@ -28,7 +31,10 @@ export function PillButton({
   onPress,
 }: PillButtonProps): ReactElement {
   const colors = CONTROL_COLORS[variant];
-  const maxWidth = useRowWidth() * MAX_WIDTH_RATIO;
+  const rowWidth = useRowWidth();
+  const widthRatios = WIDTH_RATIOS[useWatchScreen().shape];
+  const minWidth = rowWidth * widthRatios.min;
+  const maxWidth = rowWidth * widthRatios.max;
   const labelWidth =
     maxWidth - 2 * PADDING_DP - (icon ? ICON_SIZE_DP + spacing.xs : 0);
   return (
@@ -36,7 +42,7 @@ export function PillButton({
       aria-label={label}
       hitSlop={HIT_SLOP_DP}
       colors={colors}
-      style={[styles.button, { maxWidth }]}
+      style={[styles.button, { minWidth, maxWidth }]}
       onPress={onPress}
     >
       {icon && <Icon name={icon} size={ICON_SIZE_DP} color={colors.label} />}
@@ -57,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: '80%',
     minHeight: MIN_TOUCH_TARGET_SIZE - 2 * HIT_SLOP_DP,
     marginTop: spacing.xs,
     paddingVertical: spacing.xs,

@@ -5,9 +5,10 @@ import { TextPreview } from '../../../../src/components/keyboard/TextPreview';
 import type { KeyboardSnapshot } from '../../../../src/core/input/keyboardSnapshot';
 import type { KeyboardLayout } from '../../../../src/core/touch/keyboardLayout';
 import { darkColors } from '../../../../src/theme/colors';
-import { SEARCH_AREA_HEIGHT } from './SearchButton';
 
 const VISIBLE_DURATION_MS = 1200;
+/** Of the screen height. It covers the search button, or a category's heading. */
+const HEIGHT_RATIO = 0.18;
 
 interface EditToastProps {
   layout: KeyboardLayout;
@@ -37,7 +38,9 @@ export function EditToast({
   }, [toast]);
 
   return toast.isVisible ? (
-    <View style={styles.toast}>
+    <View
+      style={[styles.toast, { height: layout.screen.height * HEIGHT_RATIO }]}
+    >
       <TextPreview
         layout={layout}
         text={snapshot.preview}
@@ -52,7 +55,6 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     width: '100%',
-    height: SEARCH_AREA_HEIGHT,
     justifyContent: 'center',
     borderBottomWidth: 1,
     borderColor: darkColors.border,

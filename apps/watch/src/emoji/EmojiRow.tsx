@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
   emptyRow: {
     alignSelf: 'center',
+    minWidth: '50%',
     maxWidth: '100%',
     marginVertical: spacing.xs / 2,
     paddingHorizontal: spacing.sm,

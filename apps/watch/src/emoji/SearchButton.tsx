@@ -7,12 +7,11 @@ import { spacing } from '../../../../src/theme/spacing';
 import { fonts, watchTypography } from '../../../../src/theme/typography';
 import { FittedText } from '../components/FittedText';
 import { HapticPressable } from '../components/HapticPressable';
-import { useWatchScreen } from '../components/useWatchScreen';
 
 const BUTTON_HEIGHT = 26;
 const ICON_SIZE = 14;
-/** A fraction of the screen width that clears the rim. */
-const WIDTH_RATIO = 0.5;
+/** Clears the rim of every round screen. */
+const BUTTON_WIDTH = 96;
 
 /** The button and the margin above it, in dp. */
 export const SEARCH_AREA_HEIGHT = spacing.sm + BUTTON_HEIGHT;
@@ -23,22 +22,17 @@ interface SearchButtonProps {
 
 export function SearchButton({ onPress }: SearchButtonProps): ReactElement {
   const { t } = useTranslation();
-  const width = useWatchScreen().width * WIDTH_RATIO;
   return (
     <HapticPressable
       testID="emoji-search"
       aria-label={t('common.search')}
       hitSlop={spacing.md}
-      style={({ pressed }) => [
-        styles.button,
-        { width },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       onPress={onPress}
     >
       <Icon name="magnify" size={ICON_SIZE} color={darkColors.textSecondary} />
       <FittedText
-        availableWidth={width - 2 * spacing.sm - ICON_SIZE - spacing.xs}
+        availableWidth={BUTTON_WIDTH - 2 * spacing.sm - ICON_SIZE - spacing.xs}
         numberOfLines={1}
         style={styles.label}
       >
@@ -55,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    width: BUTTON_WIDTH,
     height: BUTTON_HEIGHT,
     marginTop: spacing.sm,
     borderRadius: BUTTON_HEIGHT / 2,

@@ -7,7 +7,7 @@ import { useWatchScreen } from '../components/useWatchScreen';
 import { EmojiCell } from './EmojiCell';
 
 const COLUMN_COUNT = 3;
-const CELL_SIZE_RATIO = 0.25;
+const CELL_SIZE_RATIO = 0.27;
 
 interface SkinTonePickerProps {
   emoji: Emoji;

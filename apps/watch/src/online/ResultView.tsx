@@ -34,8 +34,11 @@ export function ResultView({
   const captionWidth = useRowWidth() - 2 * spacing.xs;
   const isShort = text.length <= MAX_LARGE_TEXT_LENGTH;
   return (
-    <ScalingList isCentered footer={children}>
-      <Toolbar action={toolbarAction} onBack={onBack} />
+    <ScalingList
+      isCentered
+      toolbar={<Toolbar action={toolbarAction} onBack={onBack} />}
+      footer={children}
+    >
       <View aria-live="polite" style={styles.texts}>
         <FittedText
           availableWidth={captionWidth}

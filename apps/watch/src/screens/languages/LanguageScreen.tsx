@@ -15,11 +15,11 @@ import { useDeleteLanguage } from './useDeleteLanguage';
 import { useInstallLanguage } from './useInstallLanguage';
 import { useLanguageStatus } from './useLanguageStatus';
 
-function LanguageDetails({
-  language,
-}: {
+interface LanguageDetailsProps {
   language: InstalledLanguage;
-}): ReactElement {
+}
+
+function LanguageDetails({ language }: LanguageDetailsProps): ReactElement {
   const { code, wordCount } = language;
   const { t } = useTranslation();
   const dispatch = useWatchDispatch();
