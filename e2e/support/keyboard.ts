@@ -57,6 +57,7 @@ export async function dragAcrossKeys(page: Page, digits: string) {
   await getKey(page, firstDigit).hover();
   await pauseClock(page);
   await page.mouse.down();
+  await moveToKey(firstDigit, SWIPE_DWELL_MS);
   for (const digit of otherDigits) {
     await moveToKey(digit, SWIPE_TRAVEL_MS);
     await moveToKey(digit, SWIPE_DWELL_MS);

@@ -7,6 +7,7 @@ const LONG_PRESS_DURATION_MS = 800;
 
 export const DRAG_STEP_COUNT = 8;
 
+/** Timers that started before the first call of any `page.clock` method still fire. */
 export async function pauseClock(page: Page) {
   const time = Date.now();
   // `pauseAt` rejects a time that has passed.

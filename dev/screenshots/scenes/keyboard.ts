@@ -1,5 +1,10 @@
-import { dragAcrossKeys, getKey, tapKeys } from '../../../e2e/support/keyboard';
-import { pauseClock } from '../../../e2e/support/pointer';
+import {
+  dragAcrossKeys,
+  getKey,
+  getSuggestion,
+  tapKeys,
+} from '../../../e2e/support/keyboard';
+import { pauseClock, tapElement } from '../../../e2e/support/pointer';
 import type { Scene } from '../scene';
 
 function createTypingScene(
@@ -65,7 +70,9 @@ export const scenes: Scene[] = [
       const releaseMouse = await dragAcrossKeys(page, '463');
       await captureScreen('keyboard-swipe');
       await releaseMouse();
-      await tapKeys(page, ['space', ...'7666', 'space']);
+      await captureScreen('keyboard-swipe-result');
+      await tapElement(getSuggestion(page, 'home'));
+      await tapKeys(page, [...'86329', 'space']);
       await getKey(page, '5').hover();
       await page.mouse.wheel(0, -600);
       await captureScreen('keyboard-cursor');

@@ -74,6 +74,7 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { surface: 'app' },
     async run({ page, captureScreen }) {
+      await page.clock.install();
       const phone = await openPairingScreen(page);
       await phone.pairWithWatch();
       await page.getByLabel('Slow link').click();
