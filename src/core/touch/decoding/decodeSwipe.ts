@@ -1,3 +1,4 @@
+import { computeUserDigitKey } from '../../dictionary/userDictionary';
 import { toLetterKey } from '../../languages/digitKey';
 import { findMatches } from '../../prediction/findMatches';
 import { chooseHighlight } from '../../prediction/highlight';
@@ -53,7 +54,9 @@ function rankSequences(
   if (sequences.length > 1) {
     const candidates = mergeSequences(sequences);
     return {
-      digits: toLetterKey(candidates[0].digitKey),
+      digits: toLetterKey(
+        computeUserDigitKey(model.sources.dictionary, candidates[0].text),
+      ),
       candidates,
       highlightedIndex: 0,
     };
