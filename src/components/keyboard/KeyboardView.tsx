@@ -13,7 +13,7 @@ import { SuggestionStrip } from './SuggestionStrip';
 import { SwipeTrail } from './SwipeTrail';
 import { TextPreview } from './TextPreview';
 
-export interface KeyboardViewProps {
+interface KeyboardViewProps {
   layout: KeyboardLayout;
   snapshot: KeyboardSnapshot;
   /** Without it the keyboard is only a picture. */

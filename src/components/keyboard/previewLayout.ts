@@ -8,14 +8,14 @@ const CURSOR_MARGIN_RATIOS = { round: 0.09, square: 0.04 };
 /** The largest share of an overflowing line that the text after the cursor claims. */
 const TEXT_AFTER_RATIO = 0.3;
 
-export interface PreviewLine {
+interface PreviewLine {
   textBeforeCursor: string;
   textAfterCursor: string;
   /** In dp. */
   fontSize: number;
 }
 
-export interface LinePosition {
+interface LinePosition {
   /** In dp from the preview's left edge. */
   cursorX: number;
   overflowsLeft: boolean;

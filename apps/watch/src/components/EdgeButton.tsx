@@ -11,6 +11,7 @@ import { useRowWidth, useWatchScreen } from './useWatchScreen';
 
 const WIDTH_RATIOS = { round: 0.71, square: 1 };
 const HEIGHT_RATIO = 0.23;
+const LABEL_PADDING_DP = 5;
 
 /** Rounded top corners over half an ellipse, stretched to the button's size. */
 const ROUND_OUTLINE = {
@@ -69,7 +70,7 @@ export function EdgeButton({ label, onPress }: ButtonAction): ReactElement {
         <>
           <EdgeBackground isPressed={pressed} />
           <FittedText
-            availableWidth={width - 2 * spacing.sm}
+            availableWidth={width - 2 * LABEL_PADDING_DP}
             style={styles.label}
           >
             {label}
@@ -85,7 +86,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     marginTop: spacing.xs,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: LABEL_PADDING_DP,
   },
   round: {
     marginBottom: spacing.xs,

@@ -12,7 +12,7 @@ const SCALE_STEP = 0.01;
 const MIN_SCALE = 0.64;
 
 /** The extent of a row within the list's content, in dp. */
-export interface RowFrame {
+interface RowFrame {
   top: number;
   height: number;
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../../src/components/AppText';
 import { getLanguage } from '../../../../../src/core/languages/languages';
 import { darkColors } from '../../../../../src/theme/colors';
 import { spacing } from '../../../../../src/theme/spacing';
 import { watchTypography } from '../../../../../src/theme/typography';
+import { FittedText } from '../../components/FittedText';
 import { HapticPressable } from '../../components/HapticPressable';
 import { Toggle } from '../../components/Toggle';
+import { useRowWidth } from '../../components/useWatchScreen';
 import { useWatchNavigation } from '../../navigation/routes';
 import { useWatchDispatch } from '../../store/hooks';
 import {
@@ -15,6 +16,9 @@ import {
 } from '../../store/languagesSlice';
 import { usePackProblem } from './packProblems';
 import { useLanguageStatus } from './useLanguageStatus';
+
+/** The drag handle and the switch, with their padding. */
+const CONTROLS_WIDTH_DP = 82;
 
 interface LanguageControlsProps {
   language: InstalledLanguage;
@@ -28,6 +32,7 @@ export function LanguageControls({
   const dispatch = useWatchDispatch();
   const problem = usePackProblem(language);
   const status = useLanguageStatus(language);
+  const textWidth = useRowWidth() - CONTROLS_WIDTH_DP;
   const { name } = getLanguage(language.code);
 
   return (
@@ -39,12 +44,19 @@ export function LanguageControls({
           navigation.navigate('Language', { languageCode: language.code })
         }
       >
-        <AppText adjustsFontSizeToFit numberOfLines={1} style={styles.name}>
+        <FittedText
+          availableWidth={textWidth}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {name}
-        </AppText>
-        <AppText style={[styles.status, problem && styles.problem]}>
+        </FittedText>
+        <FittedText
+          availableWidth={textWidth}
+          style={[styles.status, problem && styles.problem]}
+        >
           {status}
-        </AppText>
+        </FittedText>
       </HapticPressable>
       <HapticPressable
         role="switch"
