@@ -27,6 +27,11 @@ export async function pressControls(page: Page, ...keys: ParseKeys[]) {
   }
 }
 
+export async function waitForControl(page: Page, key: ParseKeys) {
+  const t = await createTranslator(page);
+  await getControl(page, t(key)).waitFor();
+}
+
 export async function rotateCrown(page: Page, wheelDelta: number) {
   await page.getByTestId('watch').hover();
   await page.mouse.wheel(0, wheelDelta);

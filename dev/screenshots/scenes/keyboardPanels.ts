@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { getKey, spellText, tapKeys } from '../../../e2e/support/keyboard';
 import { longPressElement, pauseClock } from '../../../e2e/support/pointer';
-import { getControl } from '../../../e2e/support/watchApp';
+import { getControl, waitForControl } from '../../../e2e/support/watchApp';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
       await captureScreen('panel-install');
       await page.getByLabel('Storage full').click();
       await getControl(page, 'English').click();
-      await page.getByTestId('watch').getByRole('heading').waitFor();
+      await waitForControl(page, 'common.retry');
       await captureScreen('panel-install-failed');
     },
   },
@@ -86,6 +86,7 @@ export const scenes: Scene[] = [
       await tapKeys(page, ['emoji']);
       await captureScreen('panel-emoji-loading');
       await Promise.all(stalledRoutes.map(route => route.abort()));
+      await waitForControl(page, 'common.retry');
       await captureScreen('panel-emoji-failed');
     },
   },

@@ -2,6 +2,7 @@ import {
   pressControls,
   rotateCrown,
   swipeBack,
+  waitForControl,
 } from '../../../e2e/support/watchApp';
 import type { Scene } from '../scene';
 
@@ -55,6 +56,7 @@ export const scenes: Scene[] = [
     async run({ page, captureScreen }) {
       await page.route('**/*.json', route => route.abort());
       await pressControls(page, 'settings.help.title');
+      await waitForControl(page, 'common.retry');
       await captureScreen('app-help-failed');
       await page.unrouteAll();
       await pressControls(page, 'common.retry');

@@ -7,6 +7,7 @@ import {
   pressControls,
   rotateCrown,
   swipeBack,
+  waitForControl,
 } from '../../../e2e/support/watchApp';
 import type { Scene } from '../scene';
 
@@ -96,7 +97,7 @@ export const scenes: Scene[] = [
       await captureScreen('app-install-list');
       await page.getByLabel('Storage full').click();
       await getControl(page, 'Deutsch').click();
-      await page.waitForLoadState('networkidle');
+      await waitForControl(page, 'common.retry');
       await captureScreen('app-install-failed');
       await page.getByLabel('Storage full').click();
       await page.route('**/*.zip', async route => {
