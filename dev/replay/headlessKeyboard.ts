@@ -9,6 +9,7 @@ import {
   type WatchStore,
 } from '../../apps/watch/src/store/watchStore';
 import { memoizeByIdentity } from '../../src/core/common/memoizeByIdentity';
+import { foldCase } from '../../src/core/dictionary/userText';
 import type {
   KeyboardController,
   KeyboardDestination,
@@ -16,7 +17,6 @@ import type {
 import type { LanguageCode } from '../../src/core/languages/languageCodes';
 import type { LanguagePack } from '../../src/core/packs/languagePack';
 import type { Preferences } from '../../src/core/settings/preferences';
-import { getAliasId } from '../../src/core/dictionary/aliases';
 import { createDeviceConditions } from '../fakes/deviceConditions';
 import { createFakeKeyValueStorage } from '../fakes/fakeKeyValueStorage';
 import {
@@ -130,7 +130,7 @@ export async function createHeadlessKeyboard({
       const candidates = getCandidates();
       const index = candidates.includes(text)
         ? candidates.indexOf(text)
-        : candidates.map(getAliasId).indexOf(getAliasId(text));
+        : candidates.map(foldCase).indexOf(foldCase(text));
       controller.selectStripItem(index);
       return index !== -1;
     },

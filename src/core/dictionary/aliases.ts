@@ -1,6 +1,11 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { ValidationResult } from '../common/validationResult';
-import { containsWhitespace, countCharacters, normalizeText } from './userText';
+import {
+  containsWhitespace,
+  countCharacters,
+  foldCase,
+  normalizeText,
+} from './userText';
 
 export const MAX_TRIGGER_LENGTH = 32;
 export const MAX_REPLACEMENT_LENGTH = 200;
@@ -27,8 +32,7 @@ export type AliasErrorCode =
 
 /** An alias is identified by its trigger, ignoring case. */
 export function getAliasId(trigger: string): string {
-  // `toLowerCase` alone maps İ to i followed by a combining dot.
-  return trigger.replaceAll('İ', 'i').toLowerCase();
+  return foldCase(trigger);
 }
 
 const indexAliasesById = memoizeByIdentity(

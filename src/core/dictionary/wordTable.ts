@@ -4,6 +4,7 @@ import {
   createTable,
   getGroup,
   setGroup,
+  type Group,
   type GroupAddress,
   type GroupedTable,
 } from './groupedTable';
@@ -36,12 +37,20 @@ export const WORD_BUCKET_KEY_LENGTH = 2;
 export const WORD_GROUP_KEY_LENGTH = 3;
 
 /** Buckets and groups are prefixes of the letter key, so the table is a shallow trie. */
-export function getWordAddress(digitKey: string): GroupAddress {
-  const letterKey = toLetterKey(digitKey);
+function getLetterKeyAddress(letterKey: string): GroupAddress {
   return {
     bucketKey: letterKey.slice(0, WORD_BUCKET_KEY_LENGTH),
     groupKey: letterKey.slice(0, WORD_GROUP_KEY_LENGTH),
   };
+}
+
+export function getWordAddress(digitKey: string): GroupAddress {
+  return getLetterKeyAddress(toLetterKey(digitKey));
+}
+
+/** The group of a key shorter than `WORD_GROUP_KEY_LENGTH` has only its exact matches. */
+export function getWordGroup(table: WordTable, letterKey: string): Group<Word> {
+  return getGroup(table, getLetterKeyAddress(letterKey));
 }
 
 export function getWordId(word: Pick<WordKey, 'text' | 'source'>): string {

@@ -15,6 +15,5 @@ export interface LanguagePack {
   readonly packVersion: number;
   readonly wordCount: number;
   readonly alphabet: PackAlphabet;
-  readonly offensiveWordIndexes: ReadonlySet<number>;
   readonly sections: PackSections;
 }

@@ -55,15 +55,19 @@ function queryPack(bytes) {
   const sources = createSources([openPack(bytes)]);
   const context = createContext('a');
   const predictor = createPredictor(sources);
+  const decoder = createTouchDecoder(sources);
   const swipe = [
     { x: 1.5, y: 0.5, timeMs: 0 },
     { x: 2.5, y: 0.5, timeMs: 200 },
   ];
   for (const digits of ['2', '22', '223', '2213', '22222222']) {
-    predictor.chooseHighlightedIndex(predictor.findCandidates(digits), context);
+    decoder.decodeTaps(
+      [...digits].map(digit => ({ digit, point: null })),
+      context,
+    );
   }
   predictor.predictNextWords(context);
-  createTouchDecoder(sources).decodeSwipe(swipe, '23', context);
+  decoder.decodeSwipe(swipe, '23', context);
 }
 
 test('a damaged pack either is refused or answers queries', () => {

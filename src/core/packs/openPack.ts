@@ -98,7 +98,6 @@ export function openPack(bytes: Uint8Array): LanguagePack {
     packVersion: header[HEADER_FIELDS.packVersion],
     wordCount: sections.wordFrequencies.length,
     alphabet: readAlphabet(sections.alphabet),
-    offensiveWordIndexes: new Set(sections.offensiveWords),
     sections,
   };
 }

@@ -1,6 +1,6 @@
 import type { LanguagePack } from './languagePack';
 import { MAX_BYTE, MAX_SCANNED_WORD_COUNT } from './packFormat';
-import { getSuffixOffset, readSpelling, sortByFrequency } from './packWords';
+import { getSuffixOffset, readWordText } from './packWords';
 
 /** The words from `start` to before `end`, whose letter keys share their first `depth` digits. */
 export interface PackNode {
@@ -106,8 +106,11 @@ export function findPrefixNode(
   return node;
 }
 
-/** Words whose whole letter key is the node's prefix come first in a node. */
-function findExactWordsEnd({ sections }: LanguagePack, node: PackNode): number {
+/** The words whose whole letter key is the node's prefix come first, most frequent first. Returns their end. */
+export function findExactWordsEnd(
+  { sections }: LanguagePack,
+  node: PackNode,
+): number {
   const { sharedLengths, suffixLengths } = sections;
   let end = node.start;
   while (
@@ -119,37 +122,6 @@ function findExactWordsEnd({ sections }: LanguagePack, node: PackNode): number {
   return end;
 }
 
-function listRange(start: number, end: number): number[] {
-  const indexes: number[] = [];
-  for (let index = start; index < end; index++) {
-    indexes.push(index);
-  }
-  return indexes;
-}
-
-/** Returns the indexes of the words that end at `node`, most frequent first. */
-export function listExactWords(pack: LanguagePack, node: PackNode): number[] {
-  return listRange(node.start, findExactWordsEnd(pack, node));
-}
-
-/** Returns indexes of longer words, most frequent first. An indexed node has only its best. */
-export function listCompletions(
-  pack: LanguagePack,
-  node: PackNode,
-): Uint32Array {
-  const { start, end, nodeIndex } = node;
-  if (nodeIndex === null) {
-    return sortByFrequency(pack, listRange(findExactWordsEnd(pack, node), end));
-  }
-  const { completions, nodeCompletionStarts } = pack.sections;
-  return completions
-    .subarray(
-      nodeCompletionStarts[nodeIndex],
-      nodeCompletionStarts[nodeIndex + 1],
-    )
-    .map(offset => start + offset);
-}
-
 /** Returns the index of the most frequent word of `letterKey` that passes `isMatch`, or -1. */
 export function findWordIndex(
   pack: LanguagePack,
@@ -157,8 +129,14 @@ export function findWordIndex(
   isMatch: (text: string) => boolean,
 ): number {
   const node = findPrefixNode(pack, letterKey);
-  const wordIndexes = node ? listExactWords(pack, node) : [];
-  return (
-    wordIndexes.find(index => isMatch(readSpelling(pack, index).text)) ?? -1
-  );
+  if (!node) {
+    return -1;
+  }
+  const end = findExactWordsEnd(pack, node);
+  for (let index = node.start; index < end; index++) {
+    if (isMatch(readWordText(pack, index))) {
+      return index;
+    }
+  }
+  return -1;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../test/support/predictionFixtures';
 import { computeDigitKey } from '../languages/digitKey';
 import { LANGUAGE_CODES } from '../languages/languageCodes';
-import { readSpelling } from '../packs/packWords';
+import { readWordText } from '../packs/packWords';
 import { createPredictor } from './createPredictor';
 
 test.each(LANGUAGE_CODES)(
@@ -17,7 +17,7 @@ test.each(LANGUAGE_CODES)(
 
     fc.assert(
       fc.property(fc.noBias(fc.nat(pack.wordCount - 1)), wordIndex => {
-        const { text } = readSpelling(pack, wordIndex);
+        const text = readWordText(pack, wordIndex);
 
         const candidates = predictor.findCandidates(computeDigitKey(text));
 

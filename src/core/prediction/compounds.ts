@@ -2,17 +2,19 @@ import { computeDigitKey } from '../languages/digitKey';
 import type { LanguageCode } from '../languages/languageCodes';
 import { getLanguage } from '../languages/languages';
 import { capitalizeWord, toLowerCase } from '../languages/letterCase';
-import type { LanguagePack } from '../packs/languagePack';
 import {
   findChildNode,
   findPrefixNode,
-  listExactWords,
   type PackNode,
 } from '../packs/packTrie';
 import { createDerivedMatch } from './derivedMatch';
-import { readPackMatch } from './packMatches';
+import {
+  listEnabledPacks,
+  readExactMatches,
+  type EnabledPack,
+} from './packMatches';
 import type { PredictionSources } from './predictionSources';
-import { getSourceWeights, rankMatches, type Match } from './ranking';
+import { rankMatches, type Match } from './ranking';
 
 const MIN_PART_LENGTH = 3;
 const WORDS_PER_PART = 2;
@@ -27,15 +29,13 @@ const MAX_PART_ZIPF = 5;
 /** A short part often matches by chance, so each letter up to this count adds evidence. */
 const RELIABLE_PART_LENGTH = 5;
 
-function listParts(
-  { packs }: PredictionSources,
-  pack: LanguagePack,
-  node: PackNode | null,
-): Match[] {
-  return (node ? listExactWords(pack, node) : [])
-    .slice(0, WORDS_PER_PART)
-    .map(index => readPackMatch(pack, index, getSourceWeights(packs), true))
-    .filter(part => !part.isOffensive && part.digitKey.length === node?.depth);
+/** A word with a mark is longer than its letter key, and is no part. */
+function listParts(enabledPack: EnabledPack, node: PackNode | null): Match[] {
+  return node
+    ? readExactMatches(enabledPack, node, WORDS_PER_PART).filter(
+        part => !part.isOffensive && part.text.length === node.depth,
+      )
+    : [];
 }
 
 function scorePart({ zipf, text }: Match): number {
@@ -57,12 +57,13 @@ function joinParts(
 
 function findCompoundsAt(
   sources: PredictionSources,
-  pack: LanguagePack,
+  enabledPack: EnabledPack,
   firstNode: PackNode,
   digits: string,
 ): Match[] {
+  const { pack } = enabledPack;
   const { languageCode } = pack;
-  const firstParts = listParts(sources, pack, firstNode);
+  const firstParts = listParts(enabledPack, firstNode);
   return getLanguage(languageCode).compoundLinks.flatMap(link => {
     const lastDigits = digits.slice(firstNode.depth + link.length);
     if (
@@ -73,12 +74,11 @@ function findCompoundsAt(
       return [];
     }
     const lastNode = findPrefixNode(pack, lastDigits);
-    return listParts(sources, pack, lastNode).flatMap(lastPart =>
+    return listParts(enabledPack, lastNode).flatMap(lastPart =>
       firstParts.map(firstPart =>
         createDerivedMatch(sources, {
           text: joinParts(firstPart.text + link, lastPart.text, languageCode),
           source: languageCode,
-          digitKey: digits,
           isExactMatch: true,
           zipf:
             (scorePart(firstPart) + scorePart(lastPart)) * COMPOUND_ZIPF_FACTOR,
@@ -91,13 +91,14 @@ function findCompoundsAt(
 
 function findPackCompounds(
   sources: PredictionSources,
-  pack: LanguagePack,
+  enabledPack: EnabledPack,
   digits: string,
 ): Match[] {
+  const { pack } = enabledPack;
   const compounds: Match[] = [];
   let node = findPrefixNode(pack, digits.slice(0, MIN_PART_LENGTH));
   while (node && node.depth <= digits.length - MIN_PART_LENGTH) {
-    compounds.push(...findCompoundsAt(sources, pack, node, digits));
+    compounds.push(...findCompoundsAt(sources, enabledPack, node, digits));
     node = findChildNode(pack, node, Number(digits[node.depth]));
   }
   return compounds;
@@ -108,8 +109,10 @@ export function findCompoundMatches(
   sources: PredictionSources,
   digits: string,
 ): Match[] {
-  const compounds = sources.packs
-    .filter(pack => getLanguage(pack.languageCode).compoundLinks.length > 0)
-    .flatMap(pack => findPackCompounds(sources, pack, digits));
+  const compounds = listEnabledPacks(sources.packs)
+    .filter(
+      ({ pack }) => getLanguage(pack.languageCode).compoundLinks.length > 0,
+    )
+    .flatMap(enabledPack => findPackCompounds(sources, enabledPack, digits));
   return rankMatches(sources, compounds).slice(0, MAX_COMPOUND_COUNT);
 }

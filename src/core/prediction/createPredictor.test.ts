@@ -8,6 +8,8 @@ import {
 } from '../../../test/support/predictionFixtures';
 import { SENTENCE_START } from '../dictionary/bigramTable';
 import { createPredictor } from './createPredictor';
+import { chooseHighlight } from './highlight';
+import { createModelCache } from './model/languageModel';
 
 const english = createPack(
   {
@@ -48,10 +50,10 @@ function createBigram(previousWord, text, source = 'en') {
 }
 
 describe('the highlight', () => {
-  function findHighlightedText(predictor, context) {
-    const candidates = predictor.findCandidates('4663');
-    return candidates[predictor.chooseHighlightedIndex(candidates, context)]
-      .text;
+  function findHighlightedText(sources, context) {
+    const candidates = createPredictor(sources).findCandidates('4663');
+    const model = createModelCache(sources)(context);
+    return candidates[chooseHighlight(model, candidates)].text;
   }
 
   test.each([
@@ -62,14 +64,14 @@ describe('the highlight', () => {
   ])('%s', (_, previousWord, expectedText) => {
     expect(
       findHighlightedText(
-        createEnglishPredictor(),
+        createSources([english]),
         createContext(previousWord),
       ),
     ).toBe(expectedText);
   });
 
   test("follows the user's bigram", () => {
-    const predictor = createEnglishPredictor({
+    const sources = createSources([english], {
       words: [
         createWord('good', { frequency: 9 }),
         createWord('gone', { frequency: 2 }),
@@ -77,29 +79,29 @@ describe('the highlight', () => {
       bigrams: [createBigram('all', 'gone')],
     });
 
-    expect(findHighlightedText(predictor, createContext('all'))).toBe('gone');
+    expect(findHighlightedText(sources, createContext('all'))).toBe('gone');
   });
 
   test('follows the language of the previous word', () => {
-    const predictor = createPredictor(createSources([english, german]));
+    const sources = createSources([english, german]);
 
-    expect(findHighlightedText(predictor, createContext('hält', 'de'))).toBe(
+    expect(findHighlightedText(sources, createContext('hält', 'de'))).toBe(
       'inne',
     );
   });
 
   test('stays on a word that was picked three times, unless the previous word favours another', () => {
-    const predictor = createEnglishPredictor({
+    const sources = createSources([english], {
       words: [createWord('hood', { frequency: 3 })],
     });
 
-    expect(findHighlightedText(predictor, createContext('xyz'))).toBe('hood');
+    expect(findHighlightedText(sources, createContext('xyz'))).toBe('hood');
   });
 
   test('is first without context', () => {
-    const predictor = createEnglishPredictor({ words: [createWord('hood')] });
+    const sources = createSources([english], { words: [createWord('hood')] });
 
-    expect(findHighlightedText(predictor, NO_CONTEXT)).toBe('hood');
+    expect(findHighlightedText(sources, NO_CONTEXT)).toBe('hood');
   });
 });
 

@@ -1,8 +1,6 @@
-import { getAliasId } from '../dictionary/aliases';
-import { getCustomDigits } from '../dictionary/diacritics';
-import { computeDigitKey } from '../languages/digitKey';
+import { computeUserDigitKey } from '../dictionary/userDictionary';
+import { foldCase } from '../dictionary/userText';
 import { findMatches } from './findMatches';
-import { chooseHighlight } from './highlight';
 import { createModelCache, type LanguageModel } from './model/languageModel';
 import { sumEstimates } from './model/lexicon';
 import type { PredictionSources } from './predictionSources';
@@ -30,14 +28,13 @@ function findKnownWord(
   sources: PredictionSources,
   text: string,
 ): Candidate | null {
-  const customDigits = getCustomDigits(sources.dictionary.diacritics);
   const matches = findExactMatches(
     sources,
-    computeDigitKey(text, customDigits),
+    computeUserDigitKey(sources.dictionary, text),
   );
   return (
     matches.find(match => match.text === text) ??
-    matches.find(match => getAliasId(match.text) === getAliasId(text)) ??
+    matches.find(match => foldCase(match.text) === foldCase(text)) ??
     null
   );
 }
@@ -47,8 +44,6 @@ export function createPredictor(sources: PredictionSources): Predictor {
   const getModel = createModelCache(sources);
   return {
     findCandidates: digits => findMatches(sources, digits),
-    chooseHighlightedIndex: (candidates, context) =>
-      chooseHighlight(getModel(context), candidates),
     predictNextWords: context => predictNextWords(getModel(context)),
     findKnownWord: text => findKnownWord(sources, text),
   };

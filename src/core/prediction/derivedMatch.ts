@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { LanguagePack } from '../packs/languagePack';
+import { getOffensiveTexts } from './offensiveWords';
 import type { PredictionSources } from './predictionSources';
 import {
   computeScore,
@@ -25,6 +26,14 @@ export function restrictToPack(
   return { packs: getSinglePackList(pack), dictionary };
 }
 
+/** A stem that was found through `restrictToPack` lacks the flags of the other languages. */
+export function isOffensiveStem(
+  { packs }: PredictionSources,
+  stem: Match,
+): boolean {
+  return stem.isOffensive || getOffensiveTexts(packs).has(stem.text);
+}
+
 export function estimateAffixedZipf(word: Match, affixIndex: number): number {
   return (
     MIN_AFFIXED_ZIPF +
@@ -38,8 +47,16 @@ export function createDerivedMatch(
   { packs }: PredictionSources,
   word: Omit<Match, 'score' | 'usageCount' | 'lastUsedAt'>,
 ): Match {
+  const { text, source, isExactMatch } = word;
   const zipf = Math.max(0, word.zipf);
-  const weights = getSourceWeights(packs);
-  const score = computeScore(zipf / ZIPF_LIMIT, word.source, weights);
-  return { ...word, zipf, score, usageCount: 0, lastUsedAt: 0 };
+  return {
+    text,
+    source,
+    isExactMatch,
+    score: computeScore(zipf / ZIPF_LIMIT, source, getSourceWeights(packs)),
+    zipf,
+    isOffensive: word.isOffensive,
+    usageCount: 0,
+    lastUsedAt: 0,
+  };
 }

@@ -1,12 +1,18 @@
-import type { WordKey } from '../dictionary/wordTable';
+import { computeUserDigitKey } from '../dictionary/userDictionary';
 import { PUNCTUATION_DIGIT, toLetterKey } from '../languages/digitKey';
 import { isLanguageCode } from '../languages/languageCodes';
 import { getLanguage } from '../languages/languages';
+import type { PredictionSources } from './predictionSources';
+import type { Candidate } from './predictor';
 
 export interface DigitQuery {
   digits: string;
   letterKey: string;
   hasMarks: boolean;
+}
+
+export function isLetterDigit(digit: string): boolean {
+  return digit !== '0' && digit !== PUNCTUATION_DIGIT;
 }
 
 export function createDigitQuery(digits: string): DigitQuery {
@@ -15,35 +21,40 @@ export function createDigitQuery(digits: string): DigitQuery {
 }
 
 /**
- * Tests whether a word has a mark wherever the query has one. `digitKey` must
- * belong to a word whose letter key starts with the query's.
+ * Tests whether `digitKey` has a mark wherever `digits` has one. Its letter key
+ * must start with that of `digits`.
  */
-export function hasTypedMarks(
-  digitKey: string,
-  { digits, hasMarks }: DigitQuery,
-): boolean {
-  if (!hasMarks) {
-    return true;
-  }
+export function includesMarks(digitKey: string, digits: string): boolean {
   let matchedLength = 0;
   for (const digit of digitKey) {
     if (digit === digits[matchedLength]) {
       matchedLength++;
-    } else if (toLetterKey(digit) !== '') {
+    } else if (isLetterDigit(digit)) {
       break;
     }
   }
   return matchedLength === digits.length;
 }
 
+/** Applies `includesMarks` to a candidate of the query's letter key. */
+export function hasTypedMarks(
+  { dictionary }: PredictionSources,
+  { text }: Candidate,
+  { digits, hasMarks }: DigitQuery,
+): boolean {
+  return (
+    !hasMarks || includesMarks(computeUserDigitKey(dictionary, text), digits)
+  );
+}
+
 /** An elision such as "c'" is no word by itself, so without key 1 it is only a completion. */
 export function isUntypedElision(
-  { text, source, digitKey }: WordKey,
+  { text, source }: Candidate,
   { hasMarks }: DigitQuery,
 ): boolean {
   return (
     !hasMarks &&
-    digitKey.endsWith(PUNCTUATION_DIGIT) &&
+    text.endsWith("'") &&
     isLanguageCode(source) &&
     getLanguage(source).elisions.includes(text)
   );

@@ -9,6 +9,7 @@ import type { LanguagePack } from '../packs/languagePack';
 import {
   createDerivedMatch,
   estimateAffixedZipf,
+  isOffensiveStem,
   restrictToPack,
 } from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
@@ -42,7 +43,7 @@ const listElisionGroups = memoizeByIdentity((packs: readonly LanguagePack[]) =>
 
 function combineWithWords(
   sources: PredictionSources,
-  { texts, digitKey, pack }: ElisionGroup,
+  { texts, pack }: ElisionGroup,
   words: readonly Match[],
 ): Match[] {
   return words
@@ -54,10 +55,9 @@ function combineWithWords(
         createDerivedMatch(sources, {
           text: text + word.text,
           source: pack.languageCode,
-          digitKey: digitKey + word.digitKey,
           isExactMatch: word.isExactMatch,
           zipf: estimateAffixedZipf(word, index),
-          isOffensive: word.isOffensive,
+          isOffensive: isOffensiveStem(sources, word),
         }),
       ),
     );

@@ -5,6 +5,7 @@ import type { LanguagePack } from '../packs/languagePack';
 import {
   createDerivedMatch,
   estimateAffixedZipf,
+  isOffensiveStem,
   restrictToPack,
 } from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
@@ -46,10 +47,9 @@ function splitAtMark(
         createDerivedMatch(sources, {
           text: stem.text + enclitic.text,
           source: pack.languageCode,
-          digitKey: stem.digitKey + enclitic.digitKey,
           isExactMatch: enclitic.digitKey === endingDigits,
           zipf: estimateAffixedZipf(stem, index),
-          isOffensive: stem.isOffensive,
+          isOffensive: isOffensiveStem(sources, stem),
         }),
       ),
     );

@@ -1,3 +1,4 @@
+import { computeUserDigitKey } from '../dictionary/userDictionary';
 import { toLetterKey } from '../languages/digitKey';
 import type { LanguageModel } from './model/languageModel';
 import { estimateWords, type WordEstimate } from './model/lexicon';
@@ -24,7 +25,7 @@ function scoreInContext(
 
 /** Returns the index of the likeliest visible exact match. */
 export function chooseHighlight(
-  { lexicon, context }: LanguageModel,
+  { sources, lexicon, context }: LanguageModel,
   candidates: readonly Candidate[],
 ): number {
   const texts = candidates
@@ -34,7 +35,8 @@ export function chooseHighlight(
   if (context.previousWord === null || texts.length < 2) {
     return 0;
   }
-  const estimates = estimateWords(lexicon, toLetterKey(candidates[0].digitKey));
+  const digitKey = computeUserDigitKey(sources.dictionary, texts[0]);
+  const estimates = estimateWords(lexicon, toLetterKey(digitKey));
   const totalPriorProbability = estimates.reduce(
     (sum, estimate) => sum + estimate.priorProbability,
     0,

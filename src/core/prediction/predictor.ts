@@ -1,7 +1,10 @@
-import type { WordKey } from '../dictionary/wordTable';
+import type { WordSource } from '../dictionary/wordTable';
 import type { LanguageCode } from '../languages/languageCodes';
 
-export interface Candidate extends WordKey {
+export interface Candidate {
+  /** NFC, in the dictionary's letter case. */
+  text: string;
+  source: WordSource;
   /** False for a completion or a next-word prediction. */
   isExactMatch: boolean;
   score: number;
@@ -21,11 +24,6 @@ export interface Predictor {
    * in a word needs no 1: "3668" and "36618" both match "don't" exactly.
    */
   findCandidates(digits: string): readonly Candidate[];
-  /** Returns the index of the candidate that Space commits. */
-  chooseHighlightedIndex(
-    candidates: readonly Candidate[],
-    context: WordContext,
-  ): number;
   predictNextWords(context: WordContext): readonly Candidate[];
   /** Finds a known word by its spelling. An exact-case match precedes a case-insensitive one. */
   findKnownWord(text: string): Candidate | null;

@@ -1,28 +1,17 @@
-import {
-  CANDIDATE_COUNT,
-  compareMatches,
-  computeScore,
-  type SourceWeights,
-} from './ranking';
+import { compareStrings } from '../packs/compareStrings';
+import { CANDIDATE_COUNT } from './ranking';
 import type { IndexedWord } from './wordTableIndex';
 
 /** More completions than this tie only after an import, and looking them all up would take several frames. */
 const MAX_TOP_WORD_COUNT = 150;
 
 /** Applies the ranking rule without base frequencies, which few words of an imported list have. */
-function limitTiedWords(
-  entries: readonly IndexedWord[],
-  weights: SourceWeights,
-): IndexedWord[] {
-  return entries
-    .map(entry => {
-      const { text, source, frequency, lastUsedAt } = entry.word;
-      const score = computeScore(frequency, source, weights);
-      return { entry, text, score, lastUsedAt, isExactMatch: false };
-    })
-    .sort(compareMatches)
-    .slice(0, CANDIDATE_COUNT)
-    .map(({ entry }) => entry);
+function compareByMinScore(first: IndexedWord, second: IndexedWord): number {
+  return (
+    second.minScore - first.minScore ||
+    second.word.lastUsedAt - first.word.lastUsedAt ||
+    compareStrings(first.word.text, second.word.text)
+  );
 }
 
 /**
@@ -31,21 +20,15 @@ function limitTiedWords(
  */
 export function selectTopWords(
   entries: readonly IndexedWord[],
-  weights: SourceWeights,
   count: number,
 ): readonly IndexedWord[] {
   if (entries.length <= count) {
     return entries;
   }
-  const minScores = entries.map(({ word }) =>
-    computeScore(word.frequency, word.source, weights),
-  );
-  const threshold = new Float64Array(minScores).sort()[entries.length - count];
-  const topEntries = entries.filter(
-    ({ word }, index) =>
-      minScores[index] + (weights[word.source] ?? 0) > threshold,
-  );
+  const minScores = new Float64Array(entries.map(entry => entry.minScore));
+  const threshold = minScores.sort()[entries.length - count];
+  const topEntries = entries.filter(entry => entry.maxScore > threshold);
   return topEntries.length > MAX_TOP_WORD_COUNT
-    ? limitTiedWords(topEntries, weights)
+    ? topEntries.sort(compareByMinScore).slice(0, CANDIDATE_COUNT)
     : topEntries;
 }

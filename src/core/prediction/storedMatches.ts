@@ -1,3 +1,4 @@
+import { findPrefixNode } from '../packs/packTrie';
 import {
   createDigitQuery,
   hasTypedMarks,
@@ -5,75 +6,78 @@ import {
   type DigitQuery,
 } from './digitQuery';
 import {
-  findPackPrefixes,
-  listExactPackMatches,
-  listPackCompletions,
+  createListCursor,
+  createPackCursor,
+  mergeCompletions,
   type PackPrefix,
-} from './packMatches';
+} from './mergeCompletions';
+import { listEnabledPacks, readExactMatches } from './packMatches';
 import type { PredictionSources } from './predictionSources';
 import {
   CANDIDATE_COUNT,
   compareMatches,
   createMatchFilter,
+  insertMatch,
   type Match,
 } from './ranking';
 import { listExactUserMatches, listUserCompletions } from './userMatches';
 
 interface Lookup {
-  sources: PredictionSources;
   query: DigitQuery;
   prefixes: readonly PackPrefix[];
-  /** The words of the query's letter key, unfiltered, in ranking order. */
-  keyMatches: readonly Match[];
-  /** Accepts each text once, so it must see the matches in ranking order. */
+  exactMatches: Match[];
+  /** Elisions that have the query's letter key, but are only completions. */
+  untypedElisions: readonly Match[];
+  /** Accepts each text once, and has seen `exactMatches`. */
   isAccepted: (match: Match) => boolean;
+}
+
+function findPackPrefixes(
+  { packs }: PredictionSources,
+  { letterKey }: DigitQuery,
+): PackPrefix[] {
+  const prefixes: PackPrefix[] = [];
+  listEnabledPacks(packs).forEach(enabledPack => {
+    const node = findPrefixNode(enabledPack.pack, letterKey);
+    if (node) {
+      prefixes.push({ enabledPack, node });
+    }
+  });
+  return prefixes;
+}
+
+function createQueryFilter(
+  sources: PredictionSources,
+  query: DigitQuery,
+): (match: Match) => boolean {
+  const isOffered = createMatchFilter(sources);
+  return query.hasMarks
+    ? match => hasTypedMarks(sources, match, query) && isOffered(match)
+    : isOffered;
 }
 
 function startLookup(sources: PredictionSources, digits: string): Lookup {
   const query = createDigitQuery(digits);
   const prefixes = findPackPrefixes(sources, query);
-  const isOffered = createMatchFilter(sources);
-  return {
-    sources,
-    query,
-    prefixes,
-    keyMatches: listExactUserMatches(sources, query)
-      .concat(listExactPackMatches(sources, prefixes))
-      .sort(compareMatches),
-    isAccepted: query.hasMarks
-      ? match => hasTypedMarks(match.digitKey, query) && isOffered(match)
-      : isOffered,
-  };
-}
-
-function rankExactMatches({ query, keyMatches, isAccepted }: Lookup): Match[] {
-  return keyMatches.filter(
-    match => !isUntypedElision(match, query) && isAccepted(match),
-  );
-}
-
-function rankCompletions(
-  { sources, query, prefixes, keyMatches, isAccepted }: Lookup,
-  count: number,
-): Match[] {
-  const packCompletions = listPackCompletions(
-    sources,
-    prefixes,
-    query,
-    count,
-    isAccepted,
-  );
-  const otherCompletions = keyMatches
-    .filter(match => isUntypedElision(match, query))
-    .map((match): Match => ({ ...match, isExactMatch: false }))
-    .concat(listUserCompletions(sources, query, count));
-  const completions = otherCompletions
-    .concat(packCompletions)
+  const keyMatches = listExactUserMatches(sources, query)
+    .concat(
+      ...prefixes.map(({ enabledPack, node }) =>
+        readExactMatches(enabledPack, node),
+      ),
+    )
     .sort(compareMatches);
-  // Only `packCompletions` is filtered so far, and a learned word is in both lists.
-  return otherCompletions.length === 0
-    ? completions
-    : completions.filter(createMatchFilter(sources)).slice(0, count);
+
+  const isAccepted = createQueryFilter(sources, query);
+  const exactMatches: Match[] = [];
+  const untypedElisions: Match[] = [];
+  keyMatches.forEach(match => {
+    if (isUntypedElision(match, query)) {
+      untypedElisions.push({ ...match, isExactMatch: false });
+    } else if (isAccepted(match)) {
+      exactMatches.push(match);
+    }
+  });
+  return { query, prefixes, exactMatches, untypedElisions, isAccepted };
 }
 
 /** Ranks the words of the packs and of the user dictionary whose whole key is `digits`. */
@@ -81,7 +85,7 @@ export function findExactMatches(
   sources: PredictionSources,
   digits: string,
 ): Match[] {
-  return rankExactMatches(startLookup(sources, digits));
+  return startLookup(sources, digits).exactMatches;
 }
 
 /** Like `findExactMatches`, followed by completions up to `CANDIDATE_COUNT`. */
@@ -89,10 +93,15 @@ export function findStoredMatches(
   sources: PredictionSources,
   digits: string,
 ): Match[] {
-  const lookup = startLookup(sources, digits);
-  const exactMatches = rankExactMatches(lookup);
-  const completionCount = CANDIDATE_COUNT - exactMatches.length;
-  return completionCount > 0
-    ? exactMatches.concat(rankCompletions(lookup, completionCount))
-    : exactMatches;
+  const { query, prefixes, exactMatches, untypedElisions, isAccepted } =
+    startLookup(sources, digits);
+  const count = CANDIDATE_COUNT - exactMatches.length;
+  if (count <= 0) {
+    return exactMatches;
+  }
+  const otherCompletions = listUserCompletions(sources, query, count);
+  untypedElisions.forEach(match => insertMatch(otherCompletions, match));
+  const cursors = prefixes.map(prefix => createPackCursor(prefix, query));
+  cursors.unshift(createListCursor(otherCompletions));
+  return exactMatches.concat(mergeCompletions(cursors, count, isAccepted));
 }

@@ -1,7 +1,9 @@
+import { concatLists } from '../common/concatLists';
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { findAlias } from '../dictionary/aliases';
 import type { Bucket } from '../dictionary/groupedTable';
 import {
+  getWordGroup,
   WORD_GROUP_KEY_LENGTH,
   type Word,
   type WordTable,
@@ -10,10 +12,12 @@ import { toLetterKey } from '../languages/digitKey';
 import type { LanguagePack } from '../packs/languagePack';
 import { findWordIndex } from '../packs/packTrie';
 import { getWordZipf } from '../packs/packWords';
-import { hasTypedMarks, type DigitQuery } from './digitQuery';
+import { includesMarks, type DigitQuery } from './digitQuery';
+import { containsOffensiveWord, getOffensiveTexts } from './offensiveWords';
 import type { PredictionSources } from './predictionSources';
 import {
   CANDIDATE_COUNT,
+  compareMatches,
   computeScore,
   getSourceWeights,
   ZIPF_LIMIT,
@@ -21,7 +25,6 @@ import {
 } from './ranking';
 import { selectTopWords } from './selectTopWords';
 import {
-  getGroupWords,
   indexGroup,
   listPrefixBuckets,
   listWordTables,
@@ -31,47 +34,69 @@ import {
 /** Gives a base frequency of 0.5. */
 const ALIAS_TRIGGER_ZIPF = 4;
 
-function createExactMatch(packs: readonly LanguagePack[], word: Word): Match {
-  const { text, source, digitKey, frequency, lastUsedAt } = word;
+/** Reads what the packs say about `word`. Personal words and alias triggers are never offensive. */
+function findPackProperties(
+  packs: readonly LanguagePack[],
+  { text, source, digitKey }: Word,
+): Pick<Match, 'zipf' | 'isOffensive'> {
   const pack = packs.find(({ languageCode }) => languageCode === source);
-  const wordIndex = pack
-    ? findWordIndex(pack, toLetterKey(digitKey), packText => packText === text)
-    : -1;
-  const packZipf = pack && wordIndex !== -1 ? getWordZipf(pack, wordIndex) : 0;
-  const zipf = source === 'alias' ? ALIAS_TRIGGER_ZIPF : packZipf;
+  if (!pack) {
+    return {
+      zipf: source === 'alias' ? ALIAS_TRIGGER_ZIPF : 0,
+      isOffensive: false,
+    };
+  }
+  const wordIndex = findWordIndex(
+    pack,
+    toLetterKey(digitKey),
+    packText => packText === text,
+  );
+  return wordIndex === -1
+    ? { zipf: 0, isOffensive: containsOffensiveWord(packs, text) }
+    : {
+        zipf: getWordZipf(pack, wordIndex),
+        isOffensive: getOffensiveTexts(packs).has(text),
+      };
+}
+
+function createCompletion(packs: readonly LanguagePack[], word: Word): Match {
+  const { text, source, frequency, lastUsedAt } = word;
+  const { zipf, isOffensive } = findPackProperties(packs, word);
   const weights = getSourceWeights(packs);
   return {
     text,
     source,
-    digitKey,
-    isExactMatch: true,
+    isExactMatch: false,
     score: computeScore(frequency + zipf / ZIPF_LIMIT, source, weights),
     zipf,
-    isOffensive: pack?.offensiveWordIndexes.has(wordIndex) ?? false,
+    isOffensive,
     usageCount: frequency,
     lastUsedAt,
   };
 }
 
-const listBucketWords = memoizeByIdentity((bucket: Bucket<Word>) =>
-  Object.values(bucket).flatMap(indexGroup),
-);
-
-const listMarkedBucketWords = memoizeByIdentity((bucket: Bucket<Word>) =>
-  listBucketWords(bucket).filter(
-    ({ letterKey, word }) => letterKey !== word.digitKey,
-  ),
-);
+function indexBucket(
+  packs: readonly LanguagePack[],
+  bucket: Bucket<Word>,
+): IndexedWord[] {
+  return concatLists(
+    Object.values(bucket).map(group => indexGroup(packs, group)),
+  );
+}
 
 const getScoringCache = memoizeByIdentity((packs: readonly LanguagePack[]) => ({
-  getExactMatch: memoizeByIdentity((word: Word) =>
-    createExactMatch(packs, word),
+  getCompletion: memoizeByIdentity((word: Word) =>
+    createCompletion(packs, word),
   ),
-  listTopBucketWords: memoizeByIdentity((bucket: Bucket<Word>) =>
-    selectTopWords(
-      listBucketWords(bucket),
-      getSourceWeights(packs),
-      CANDIDATE_COUNT,
+  listTopWords: memoizeByIdentity((bucket: Bucket<Word>) =>
+    selectTopWords(indexBucket(packs, bucket), CANDIDATE_COUNT),
+  ),
+  listMarkedWords: memoizeByIdentity((bucket: Bucket<Word>) =>
+    indexGroup(
+      packs,
+      concatLists(Object.values(bucket)).filter(
+        ({ digitKey }) => digitKey.includes('0') || digitKey.includes('1'),
+      ),
     ),
   ),
 }));
@@ -91,31 +116,32 @@ export function getUserMatch(
   word: Word,
   isExactMatch: boolean,
 ): Match {
-  const match = getScoringCache(packs).getExactMatch(word);
-  return isExactMatch ? match : { ...match, isExactMatch };
+  const match = getScoringCache(packs).getCompletion(word);
+  return isExactMatch ? { ...match, isExactMatch } : match;
 }
 
-function toUserMatches(
+function rankUserMatches(
   sources: PredictionSources,
   entries: readonly IndexedWord[],
   isExactMatch: boolean,
 ): Match[] {
   return entries
     .filter(({ word }) => isWordAvailable(sources, word))
-    .map(({ word }) => getUserMatch(sources, word, isExactMatch));
+    .map(({ word }) => getUserMatch(sources, word, isExactMatch))
+    .sort(compareMatches);
 }
 
-/** Returns the added words, learned words and alias triggers of the query's letter key. */
+/** Ranks the added words, learned words and alias triggers of the query's letter key. */
 export function listExactUserMatches(
   sources: PredictionSources,
   { letterKey }: DigitQuery,
 ): Match[] {
-  const entries = listWordTables(sources.dictionary).flatMap(table =>
-    getGroupWords(table, letterKey).filter(
+  const entryLists = listWordTables(sources.dictionary).map(table =>
+    indexGroup(sources.packs, getWordGroup(table, letterKey)).filter(
       entry => entry.letterKey === letterKey,
     ),
   );
-  return toUserMatches(sources, entries, true);
+  return rankUserMatches(sources, concatLists(entryLists), true);
 }
 
 function listPrefixWords(
@@ -124,30 +150,31 @@ function listPrefixWords(
   { letterKey, hasMarks }: DigitQuery,
 ): IndexedWord[] {
   if (letterKey.length >= WORD_GROUP_KEY_LENGTH) {
-    return getGroupWords(table, letterKey).filter(entry =>
+    return indexGroup(packs, getWordGroup(table, letterKey)).filter(entry =>
       entry.letterKey.startsWith(letterKey),
     );
   }
-  return listPrefixBuckets(table, letterKey).flatMap(
-    hasMarks
-      ? listMarkedBucketWords
-      : getScoringCache(packs).listTopBucketWords,
+  const { listMarkedWords, listTopWords } = getScoringCache(packs);
+  return concatLists(
+    listPrefixBuckets(table, letterKey).map(
+      hasMarks ? listMarkedWords : listTopWords,
+    ),
   );
 }
 
-/** Returns, unordered, at least the best `count` longer words among them. */
+/** Ranks at least the best `count` of the user's words that are longer than the query. */
 export function listUserCompletions(
   sources: PredictionSources,
   query: DigitQuery,
   count: number,
 ): Match[] {
-  const { packs, dictionary } = sources;
-  const entries = listWordTables(dictionary).flatMap(table => {
-    const completions = listPrefixWords(packs, table, query).filter(
+  const entryLists = listWordTables(sources.dictionary).map(table => {
+    const completions = listPrefixWords(sources.packs, table, query).filter(
       ({ letterKey, word }) =>
-        letterKey !== query.letterKey && hasTypedMarks(word.digitKey, query),
+        letterKey !== query.letterKey &&
+        (!query.hasMarks || includesMarks(word.digitKey, query.digits)),
     );
-    return selectTopWords(completions, getSourceWeights(packs), count);
+    return selectTopWords(completions, count);
   });
-  return toUserMatches(sources, entries, false);
+  return rankUserMatches(sources, concatLists(entryLists), false);
 }

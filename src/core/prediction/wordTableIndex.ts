@@ -1,43 +1,52 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { Alias } from '../dictionary/aliases';
-import { getCustomDigits, type DiacriticMap } from '../dictionary/diacritics';
+import type { DiacriticMap } from '../dictionary/diacritics';
 import {
   getBucket,
-  getGroup,
   listBuckets,
   type Bucket,
   type Group,
 } from '../dictionary/groupedTable';
-import type { UserDictionary } from '../dictionary/userDictionary';
+import {
+  computeUserDigitKey,
+  type UserDictionary,
+} from '../dictionary/userDictionary';
 import {
   createWordTable,
-  getWordAddress,
   WORD_BUCKET_KEY_LENGTH,
   type Word,
   type WordTable,
 } from '../dictionary/wordTable';
-import {
-  computeDigitKey,
-  LETTER_DIGITS,
-  toLetterKey,
-} from '../languages/digitKey';
+import { LETTER_DIGITS, toLetterKey } from '../languages/digitKey';
+import type { LanguagePack } from '../packs/languagePack';
+import { computeScore, getSourceWeights } from './ranking';
 
 export interface IndexedWord {
-  letterKey: string;
   word: Word;
+  letterKey: string;
+  /** The score with a base frequency of 0. */
+  minScore: number;
+  /** The score with a base frequency of 1, which no word reaches. */
+  maxScore: number;
 }
 
-export const indexGroup = memoizeByIdentity(
-  (group: Group<Word>): readonly IndexedWord[] =>
-    group.map(word => ({ letterKey: toLetterKey(word.digitKey), word })),
-);
+const getGroupIndexer = memoizeByIdentity((packs: readonly LanguagePack[]) => {
+  const weights = getSourceWeights(packs);
+  return memoizeByIdentity((group: Group<Word>) =>
+    group.map(word => ({
+      word,
+      letterKey: toLetterKey(word.digitKey),
+      minScore: computeScore(word.frequency, word.source, weights),
+      maxScore: computeScore(word.frequency + 1, word.source, weights),
+    })),
+  );
+});
 
-/** The group of a key shorter than `WORD_GROUP_KEY_LENGTH` has only its exact matches. */
-export function getGroupWords(
-  table: WordTable,
-  letterKey: string,
+export function indexGroup(
+  packs: readonly LanguagePack[],
+  group: Group<Word>,
 ): readonly IndexedWord[] {
-  return indexGroup(getGroup(table, getWordAddress(letterKey)));
+  return getGroupIndexer(packs)(group);
 }
 
 /** `letterKey` has at most `WORD_BUCKET_KEY_LENGTH` digits. */
@@ -60,7 +69,7 @@ const getTriggerTableBuilder = memoizeByIdentity(
         aliases.map(({ trigger }) => ({
           text: trigger,
           source: 'alias',
-          digitKey: computeDigitKey(trigger, getCustomDigits(diacritics)),
+          digitKey: computeUserDigitKey({ diacritics }, trigger),
           frequency: 0,
           isUserAdded: false,
           lastUsedAt: 0,

@@ -90,6 +90,15 @@ export function findNearestDigitKey(
   return isOnZero ? '0' : findNearestGridKey(layout, point);
 }
 
+function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  return (
+    y >= rect.top &&
+    y <= rect.top + rect.height &&
+    x >= rect.left &&
+    x <= rect.left + rect.width
+  );
+}
+
 function computeDistanceToRect({ x, y }: Point, rect: Rect): number {
   return Math.hypot(
     Math.max(rect.left - x, 0, x - rect.left - rect.width),
@@ -97,9 +106,13 @@ function computeDistanceToRect({ x, y }: Point, rect: Rect): number {
   );
 }
 
-/** Uses distance instead of containment, because the bezel reports points just outside the screen. */
+/** Falls back on distance, because the bezel reports points just outside the screen. */
 function findNearestKey({ keys }: KeyboardLayout, point: Point): KeyId {
   const keyIds = Object.keys(keys) as KeyId[];
+  const hitKey = keyIds.find(key => containsPoint(keys[key], point));
+  if (hitKey) {
+    return hitKey;
+  }
   const distances = keyIds.map(key => computeDistanceToRect(point, keys[key]));
   return keyIds[distances.indexOf(Math.min(...distances))];
 }
@@ -113,7 +126,7 @@ export function findTouchTarget(
     return point.y < layout.strip.top ? 'preview' : 'strip';
   }
   const letterKey = findNearestGridKey(layout, point);
-  if (computeDistanceToRect(point, layout.grid) === 0) {
+  if (containsPoint(layout.grid, point)) {
     return letterKey;
   }
   const key = findNearestKey(layout, point);

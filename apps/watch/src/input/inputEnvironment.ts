@@ -32,7 +32,8 @@ export function observeInputEnvironment(
       predictor: createPredictor({ packs, dictionary }),
       touchDecoder: createTouchDecoder({ packs, dictionary }),
     }),
-    { memoize: lruMemoize },
+    // The default weak maps would keep each old environment and its caches alive through a minor collection.
+    { memoize: lruMemoize, argsMemoize: lruMemoize },
   );
 
   function getValue(): InputEnvironment {

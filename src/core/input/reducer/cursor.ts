@@ -1,4 +1,5 @@
 import { MAX_WORD_LENGTH } from '../../dictionary/userWords';
+import { isLetterDigit } from '../../prediction/digitQuery';
 import {
   findGraphemeBoundary,
   findWordRange,
@@ -20,7 +21,7 @@ import { getMode } from './inputMode';
 import { EMPTY_CURSOR_CONTEXT, type InputState } from './inputState';
 import { createWordFromText } from './pendingWord';
 import { getPreviewText } from './preview';
-import { getDigit, isLetterDigit } from './wordOptions';
+import { getDigit } from './wordOptions';
 
 function setCursor(state: InputState, offset: number): InputState {
   return {

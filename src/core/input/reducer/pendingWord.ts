@@ -1,17 +1,20 @@
+import { removeDuplicateTexts } from '../../common/removeDuplicateTexts';
+import { computeUserDigitKey } from '../../dictionary/userDictionary';
 import { toLetterKey } from '../../languages/digitKey';
+import { isLetterDigit } from '../../prediction/digitQuery';
 import type { Swipe } from '../../touch/gesture';
 import type { DecodedWord } from '../../touch/touchDecoder';
 import type { ShiftState } from '../keyboardSnapshot';
 import { getHighlightedOption, getWordText } from './composing';
 import { getTextBefore } from './editing';
-import type { InputState, PendingWord, WordTap } from './inputState';
+import type {
+  InputState,
+  PendingCycle,
+  PendingWord,
+  WordTap,
+} from './inputState';
 import { getWordContext } from './wordContext';
-import {
-  createWordOptions,
-  getDigit,
-  isLetterDigit,
-  removeDuplicateOptions,
-} from './wordOptions';
+import { createWordOptions, getDigit } from './wordOptions';
 
 // These functions build a word that starts at the composing text, or else at the cursor.
 
@@ -25,7 +28,7 @@ function createWord(
     .map(tap => tap.shift);
   const allOptions = createWordOptions(state, decoded.candidates, shifts);
   const highlightedText = allOptions[decoded.highlightedIndex]?.text;
-  const options = removeDuplicateOptions(allOptions);
+  const options = removeDuplicateTexts(allOptions);
   return {
     taps,
     digits: decoded.digits,
@@ -82,6 +85,23 @@ export function appendTap(
   };
 }
 
+/** Appends the tap of a pending mark without decoding, so `appendTap` must follow. */
+export function appendMark(
+  word: PendingWord | null,
+  tap: WordTap,
+  cycle: PendingCycle,
+): PendingWord {
+  return {
+    taps: [...(word?.taps ?? []), tap],
+    digits: (word?.digits ?? '') + tap.digit,
+    swipe: null,
+    options: [],
+    highlightedIndex: 0,
+    unmatchedText: (word ? getWordText(word) : '') + tap.digit,
+    beforeMark: word && { word, cycle },
+  };
+}
+
 /** Returns null if `word` has only one tap. */
 export function removeLastTap(
   state: InputState,
@@ -107,6 +127,7 @@ function createSwipeTaps(digits: string, shift: ShiftState): WordTap[] {
 
 /** A swipe's options have different digits, so further taps continue from the highlighted one. */
 export function highlightOption(
+  state: InputState,
   word: PendingWord,
   highlightedIndex: number,
 ): PendingWord {
@@ -114,7 +135,10 @@ export function highlightOption(
   if (!word.swipe || !candidate) {
     return { ...word, highlightedIndex };
   }
-  const digits = candidate.digitKey;
+  const digits = computeUserDigitKey(
+    state.environment.dictionary,
+    candidate.text,
+  );
   return {
     ...word,
     highlightedIndex,
@@ -139,7 +163,7 @@ export function decodeSwipe(
     createSwipeTaps(decoded.digits, shift),
     decoded,
   );
-  return highlightOption({ ...word, swipe }, word.highlightedIndex);
+  return highlightOption(state, { ...word, swipe }, word.highlightedIndex);
 }
 
 function findOptionIndex(word: PendingWord, text: string): number {
@@ -163,7 +187,7 @@ export function createWordFromText(
   const word = decodeTaps(state, taps);
   const index = findOptionIndex(word, text);
   if (index !== -1) {
-    return highlightOption(word, index);
+    return highlightOption(state, word, index);
   }
   const option = {
     text,
@@ -182,5 +206,5 @@ export function refreshWord(state: InputState, word: PendingWord): PendingWord {
         appendTap(state, null, firstTap),
       );
   const index = findOptionIndex(newWord, getWordText(word));
-  return index === -1 ? newWord : highlightOption(newWord, index);
+  return index === -1 ? newWord : highlightOption(state, newWord, index);
 }

@@ -1,3 +1,4 @@
+import { removeDuplicateTexts } from '../../common/removeDuplicateTexts';
 import { findAlias } from '../../dictionary/aliases';
 import type { Strip, StripItem } from '../keyboardSnapshot';
 import { isSentenceStart, isWordCharacter } from '../textBoundaries';
@@ -7,7 +8,7 @@ import type { InputState, WordOption } from './inputState';
 import { getShift } from './shift';
 import { getTextBeforeNextWord } from './spacing';
 import { getWordContext } from './wordContext';
-import { createWordOptions, removeDuplicateOptions } from './wordOptions';
+import { createWordOptions } from './wordOptions';
 
 /** Shown in 123 mode in a field for prose. */
 const NUMERIC_SYMBOLS = [':', '.', ',', '-', '+', '€', '$', '£', '%', '/'];
@@ -57,7 +58,7 @@ function predictNextWords(state: InputState): WordOption[] {
   const candidates = state.environment.predictor.predictNextWords(
     getWordContext(state, textBefore),
   );
-  return removeDuplicateOptions(
+  return removeDuplicateTexts(
     createWordOptions(state, candidates, [getShift(state)]),
   );
 }

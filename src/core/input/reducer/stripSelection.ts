@@ -30,7 +30,7 @@ function selectWord(state: InputState, text: string): InputState {
   const { word } = state;
   const index = word?.options.findIndex(option => option.text === text) ?? -1;
   return word && index !== -1
-    ? acceptWord(state, highlightOption(word, index))
+    ? acceptWord(state, highlightOption(state, word, index))
     : insertWord(state, text);
 }
 
@@ -66,6 +66,9 @@ export function rotateCrown(state: InputState, stepCount: number): InputState {
     });
   }
   return word
-    ? composeWord(state, highlightOption(word, moveHighlight(word, stepCount)))
+    ? composeWord(
+        state,
+        highlightOption(state, word, moveHighlight(word, stepCount)),
+      )
     : moveCursor(state, stepCount);
 }

@@ -11,7 +11,12 @@ import {
   removeCycle,
 } from './composing';
 import type { InputState, PendingCycle, PendingWord } from './inputState';
-import { appendTap, decodeSwipe, highlightOption } from './pendingWord';
+import {
+  appendMark,
+  appendTap,
+  decodeSwipe,
+  highlightOption,
+} from './pendingWord';
 import { pressPunctuationKey } from './punctuation';
 import { consumeShift, getShift } from './shift';
 import { deferSpace, typeDeferredSpace, typeSeparatingSpace } from './spacing';
@@ -45,10 +50,8 @@ function continueAfterMark(
 ): InputState | null {
   const stateWithoutMark = typeDeferredSpace(removeCycle(state, cycle));
   const markTap = { ...getMarkTap(cycle), shift: getShift(stateWithoutMark) };
-  const prefix = appendTap(stateWithoutMark, state.word, markTap);
-  const beforeMark = state.word && { word: state.word, cycle };
   const extendedState = extendWord(
-    composeWord(stateWithoutMark, { ...prefix, beforeMark }),
+    composeWord(stateWithoutMark, appendMark(state.word, markTap, cycle)),
     tap,
   );
   const { word } = extendedState;
@@ -62,7 +65,7 @@ function continueAfterMark(
       ? word.highlightedIndex
       : word.options.findIndex(option => option.text.includes(mark));
   return word.options[index]
-    ? composeWord(extendedState, highlightOption(word, index))
+    ? composeWord(extendedState, highlightOption(state, word, index))
     : null;
 }
 

@@ -24,7 +24,7 @@ export function getCurrentLanguage({
 
 export function getWordLanguage(
   state: InputState,
-  { source }: WordKey,
+  { source }: Pick<WordKey, 'source'>,
 ): LanguageCode {
   return source === 'personal' || source === 'alias'
     ? getCurrentLanguage(state)

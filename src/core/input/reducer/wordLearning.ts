@@ -1,4 +1,5 @@
-import type { WordKey } from '../../dictionary/wordTable';
+import { computeUserDigitKey } from '../../dictionary/userDictionary';
+import type { Candidate } from '../../prediction/predictor';
 import { getTrailingWord } from '../textBoundaries';
 import { getTextBefore } from './editing';
 import { canPredict } from './inputMode';
@@ -8,10 +9,11 @@ import { getWordContext, getWordLanguage } from './wordContext';
 /** Describes the use of `word` after `textBefore`. */
 export function createLearnedWord(
   state: InputState,
-  word: WordKey,
+  word: Candidate,
   textBefore: string,
 ): LearnedWord {
-  const { text, source, digitKey } = word;
+  const { text, source } = word;
+  const digitKey = computeUserDigitKey(state.environment.dictionary, text);
   const { previousWord } = getWordContext(state, textBefore);
   // An unknown word is never stored, not even as the first half of a bigram.
   const isUnknown =

@@ -1,5 +1,5 @@
 import { getCustomDigits } from '../../dictionary/diacritics';
-import { getCharacterDigit, PUNCTUATION_DIGIT } from '../../languages/digitKey';
+import { getCharacterDigit } from '../../languages/digitKey';
 import {
   isLanguageCode,
   type LanguageCode,
@@ -9,14 +9,11 @@ import {
   toLowerCase,
   toUpperCase,
 } from '../../languages/letterCase';
+import { isLetterDigit } from '../../prediction/digitQuery';
 import type { Candidate } from '../../prediction/predictor';
 import type { ShiftState } from '../keyboardSnapshot';
 import type { InputState, WordOption } from './inputState';
 import { getWordLanguage } from './wordContext';
-
-export function isLetterDigit(digit: string): boolean {
-  return digit !== '0' && digit !== PUNCTUATION_DIGIT;
-}
 
 export function getDigit(
   { environment }: InputState,
@@ -58,6 +55,7 @@ function getUnshiftedText(
     : text;
 }
 
+/** Returns one option per candidate. Shift can make two texts equal, as with "essen" and "Essen". */
 export function createWordOptions(
   state: InputState,
   candidates: readonly Candidate[],
@@ -73,14 +71,4 @@ export function createWordOptions(
         : text,
     };
   });
-}
-
-/** Shift can make two words equal, as with "essen" and "Essen". */
-export function removeDuplicateOptions(
-  options: readonly WordOption[],
-): WordOption[] {
-  const texts = options.map(option => option.text);
-  return options.filter(
-    (option, index) => texts.indexOf(option.text) === index,
-  );
 }

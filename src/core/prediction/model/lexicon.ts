@@ -1,6 +1,10 @@
+import { concatLists } from '../../common/concatLists';
 import type { Match } from '../ranking';
 
 const ZIPF_OF_CERTAINTY = 9;
+
+/** The length of an array that is indexed by digit. */
+export const DIGIT_COUNT = 10;
 
 export interface WordEstimate {
   match: Match;
@@ -12,12 +16,12 @@ export interface WordEstimate {
 
 /**
  * One letter-key prefix in a trie of words with their probabilities in a
- * context. It keeps its results, because every tap of a word repeats the search.
+ * context. It keeps its results, which the touch decoder and the highlight share.
  */
 export abstract class LexiconNode {
   /** The probability, without bigrams, of the likeliest word that starts with the prefix. */
   abstract readonly bestProbability: number;
-  private readonly children: (LexiconNode | null)[] = [];
+  private readonly children: (LexiconNode | null)[] = new Array(DIGIT_COUNT);
   private words: readonly WordEstimate[] | null = null;
 
   /** `digit` is from 2 to 9. */
@@ -51,19 +55,24 @@ export function zipfToProbability(zipf: number): number {
   return 10 ** (zipf - ZIPF_OF_CERTAINTY);
 }
 
+function addEstimates(first: WordEstimate, second: WordEstimate): WordEstimate {
+  return {
+    match: first.match.score >= second.match.score ? first.match : second.match,
+    probability: first.probability + second.probability,
+    priorProbability: first.priorProbability + second.priorProbability,
+  };
+}
+
 /** Adds up the estimates of each text under its best-scoring match, likeliest first. */
 export function sumEstimates(
   estimates: readonly WordEstimate[],
 ): WordEstimate[] {
   const sums = new Map<string, WordEstimate>();
-  for (const { match, probability, priorProbability } of estimates) {
-    const sum = sums.get(match.text);
-    sums.set(match.text, {
-      match: sum && sum.match.score >= match.score ? sum.match : match,
-      probability: probability + (sum?.probability ?? 0),
-      priorProbability: priorProbability + (sum?.priorProbability ?? 0),
-    });
-  }
+  estimates.forEach(estimate => {
+    const { text } = estimate.match;
+    const sum = sums.get(text);
+    sums.set(text, sum ? addEstimates(sum, estimate) : estimate);
+  });
   return [...sums.values()].sort(
     (first, second) => second.probability - first.probability,
   );
@@ -85,5 +94,7 @@ export function estimateWords(
   lexicon: Lexicon,
   letterKey: string,
 ): WordEstimate[] {
-  return sumEstimates(lexicon.flatMap(root => listTrieWords(root, letterKey)));
+  return sumEstimates(
+    concatLists(lexicon.map(root => listTrieWords(root, letterKey))),
+  );
 }

@@ -10,19 +10,23 @@ import {
   NO_SUCCESSORS,
   type Successors,
 } from '../../packs/packBigrams';
+import { iterateCompletions } from '../../packs/packCompletions';
 import { STEPS_PER_DECADE } from '../../packs/packFormat';
 import {
   findChildNode,
   findWordIndex,
   getRootNode,
-  listCompletions,
-  listExactWords,
   type PackNode,
 } from '../../packs/packTrie';
 import { getWordZipf } from '../../packs/packWords';
-import { readPackMatch } from '../packMatches';
+import {
+  listEnabledPacks,
+  readExactMatches,
+  readPackMatch,
+  type EnabledPack,
+} from '../packMatches';
 import type { WordContext } from '../predictor';
-import { getSourceWeights, type SourceWeights } from '../ranking';
+import type { Match } from '../ranking';
 import {
   zipfToProbability,
   LexiconNode,
@@ -46,8 +50,7 @@ const LANGUAGE_SWITCH_PROBABILITY = 0.05;
 const MAX_WORDS_PER_KEY = 6;
 
 interface PackContext {
-  pack: LanguagePack;
-  weights: SourceWeights;
+  enabledPack: EnabledPack;
   successors: Successors;
   bigramWeight: number;
   languageProbability: number;
@@ -65,14 +68,13 @@ interface PreviousWordEvidence {
 }
 
 function estimateWord(
-  { pack, weights, successors, bigramWeight, share, priorShare }: PackContext,
+  { enabledPack, successors, bigramWeight, share, priorShare }: PackContext,
   wordIndex: number,
-  isExactMatch: boolean,
+  match: Match,
 ): WordEstimate {
-  const match = readPackMatch(pack, wordIndex, weights, isExactMatch);
   const unigram = zipfToProbability(match.zipf);
   const bigram =
-    getSuccessorProbability(pack, successors, wordIndex) ||
+    getSuccessorProbability(enabledPack.pack, successors, wordIndex) ||
     successors.backoffProbability * unigram;
   const probability = bigramWeight * bigram + (1 - bigramWeight) * unigram;
   return {
@@ -95,33 +97,49 @@ class PackLexiconNode extends LexiconNode {
   }
 
   protected createChild(digit: number): LexiconNode | null {
-    const child = findChildNode(this.context.pack, this.node, digit);
+    const child = findChildNode(
+      this.context.enabledPack.pack,
+      this.node,
+      digit,
+    );
     return child && new PackLexiconNode(this.context, child);
   }
 
   protected estimateWords(): WordEstimate[] {
-    return listExactWords(this.context.pack, this.node)
-      .slice(0, MAX_WORDS_PER_KEY)
-      .map(wordIndex => estimateWord(this.context, wordIndex, true));
+    const { context, node } = this;
+    return readExactMatches(context.enabledPack, node, MAX_WORDS_PER_KEY).map(
+      (match, offset) => estimateWord(context, node.start + offset, match),
+    );
   }
 }
 
+/** Returns the previous word's successors, then the pack's most frequent words. */
+function listNextWords(context: PackContext, maxCount: number): WordEstimate[] {
+  const { enabledPack, successors, languageProbability } = context;
+  const { pack } = enabledPack;
+  // An unlikely language can fill only a few positions.
+  const wordCount = Math.ceil(maxCount * languageProbability);
+  const wordIndexes = listSuccessorWords(pack, successors, wordCount);
+  const getNextIndex = iterateCompletions(pack, getRootNode(pack));
+  while (wordIndexes.length < wordCount) {
+    const wordIndex = getNextIndex();
+    if (wordIndex === -1) {
+      break;
+    }
+    if (!wordIndexes.includes(wordIndex)) {
+      wordIndexes.push(wordIndex);
+    }
+  }
+  return wordIndexes.map(index =>
+    estimateWord(context, index, readPackMatch(enabledPack, index, false)),
+  );
+}
+
 function createPackComponent(context: PackContext): ModelComponent {
-  const { pack, successors } = context;
-  const rootNode = getRootNode(pack);
+  const rootNode = getRootNode(context.enabledPack.pack);
   return {
     lexicon: [new PackLexiconNode(context, rootNode)],
-    listNextWords(maxCount) {
-      // An unlikely language can fill only a few positions.
-      const wordCount = Math.ceil(maxCount * context.languageProbability);
-      const wordIndexes = new Set([
-        ...listSuccessorWords(pack, successors, wordCount),
-        ...listCompletions(pack, rootNode).subarray(0, wordCount),
-      ]);
-      return [...wordIndexes]
-        .slice(0, wordCount)
-        .map(index => estimateWord(context, index, false));
-    },
+    listNextWords: maxCount => listNextWords(context, maxCount),
   };
 }
 
@@ -156,22 +174,21 @@ export function createPackComponents(
   totalPriorShare: number,
 ): ModelComponent[] {
   const currentLanguage = previousLanguage ?? packs[0]?.languageCode;
-  const languages = packs.map(pack => {
+  const languages = listEnabledPacks(packs).map(enabledPack => {
+    const { pack } = enabledPack;
     const { successors, likelihood } = findEvidence(pack, previousWord);
     const prior =
       pack.languageCode === currentLanguage ? CURRENT_LANGUAGE_ODDS : 1;
-    return { pack, successors, odds: prior * likelihood };
+    return { enabledPack, successors, odds: prior * likelihood };
   });
   const totalOdds = languages.reduce((sum, { odds }) => sum + odds, 0);
-  const weights = getSourceWeights(packs);
-  return languages.map(({ pack, successors, odds }) => {
+  return languages.map(({ enabledPack, successors, odds }) => {
     const languageProbability =
       (1 - LANGUAGE_SWITCH_PROBABILITY) * (odds / totalOdds) +
       LANGUAGE_SWITCH_PROBABILITY / packs.length;
 
     return createPackComponent({
-      pack,
-      weights,
+      enabledPack,
       successors,
       bigramWeight:
         previousWord === SENTENCE_START ? SENTENCE_START_WEIGHT : BIGRAM_WEIGHT,

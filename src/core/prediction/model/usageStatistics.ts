@@ -13,10 +13,12 @@ interface UsageCounts {
 }
 
 function combineCounts(parts: readonly UsageCounts[]): UsageCounts {
-  return {
-    total: parts.reduce((sum, part) => sum + part.total, 0),
-    max: parts.reduce((max, part) => Math.max(max, part.max), 0),
-  };
+  const counts = { total: 0, max: 0 };
+  parts.forEach(({ total, max }) => {
+    counts.total += total;
+    counts.max = Math.max(counts.max, max);
+  });
+  return counts;
 }
 
 export const countGroupUsage = memoizeByIdentity(

@@ -1,16 +1,15 @@
 import { memoizeByIdentity } from '../../common/memoizeByIdentity';
 import type { Bigram } from '../../dictionary/bigramTable';
-import { getCustomDigits } from '../../dictionary/diacritics';
-import { getBucket, getGroup, type Group } from '../../dictionary/groupedTable';
+import { getBucket, type Group } from '../../dictionary/groupedTable';
+import { computeUserDigitKey } from '../../dictionary/userDictionary';
 import {
   findWord,
+  getWordGroup,
   WORD_BUCKET_KEY_LENGTH,
   WORD_GROUP_KEY_LENGTH,
   type Word,
-  type WordSource,
   type WordTable,
 } from '../../dictionary/wordTable';
-import { computeDigitKey } from '../../languages/digitKey';
 import type { PredictionSources } from '../predictionSources';
 import { getUserMatch, isWordAvailable } from '../userMatches';
 import {
@@ -38,20 +37,19 @@ interface UserContext {
   probabilityPerBigramUse: number;
 }
 
-const indexBigramCounts = memoizeByIdentity((bigrams: Group<Bigram>) => {
-  const counts: Partial<Record<WordSource, Map<string, number>>> = {};
-  bigrams.forEach(({ source, text, count }) => {
-    (counts[source] ??= new Map()).set(text, count);
-  });
-  return counts;
-});
-
-const sortBigrams = memoizeByIdentity((bigrams: Group<Bigram>) =>
-  [...bigrams].sort(
-    (first, second) =>
-      second.count - first.count || second.lastUsedAt - first.lastUsedAt,
-  ),
+const listBigramTexts = memoizeByIdentity((bigrams: Group<Bigram>) =>
+  bigrams.map(bigram => bigram.text),
 );
+
+/** Every commit replaces its group, so building a map would cost more than these few searches. */
+function findBigramCount(bigrams: Group<Bigram>, word: Word): number {
+  const texts = listBigramTexts(bigrams);
+  let index = texts.indexOf(word.text);
+  while (index !== -1 && bigrams[index].source !== word.source) {
+    index = texts.indexOf(word.text, index + 1);
+  }
+  return index === -1 ? 0 : bigrams[index].count;
+}
 
 function estimateUnigram(context: UserContext, word: Word): number {
   const isUserDefined = word.isUserAdded || word.source === 'alias';
@@ -64,10 +62,9 @@ function estimateUnigram(context: UserContext, word: Word): number {
 function estimateWord(
   context: UserContext,
   word: Word,
+  bigramCount: number,
   isExactMatch: boolean,
 ): WordEstimate {
-  const bigramCount =
-    indexBigramCounts(context.bigrams)[word.source]?.get(word.text) ?? 0;
   const priorProbability = estimateUnigram(context, word);
   return {
     match: getUserMatch(context.sources, word, isExactMatch),
@@ -104,12 +101,11 @@ class TableLexiconNode extends LexiconNode {
 
   private openGroup(prefix: string): LexiconNode | null {
     const { context, table } = this;
-    const bucketKey = prefix.slice(0, WORD_BUCKET_KEY_LENGTH);
-    const group = getGroup(table, { bucketKey, groupKey: prefix });
+    const group = getWordGroup(table, prefix);
     // A one-digit prefix spans several buckets, so it keeps the table's bound.
     let { maxUsageCount } = this;
     if (prefix.length === WORD_BUCKET_KEY_LENGTH) {
-      maxUsageCount = countBucketUsage(getBucket(table, bucketKey)).max;
+      maxUsageCount = countBucketUsage(getBucket(table, prefix)).max;
     } else if (prefix.length === WORD_GROUP_KEY_LENGTH) {
       if (group.length === 0) {
         return null;
@@ -120,7 +116,7 @@ class TableLexiconNode extends LexiconNode {
       context,
       table,
       prefix,
-      indexGroup(group),
+      indexGroup(context.sources.packs, group),
       maxUsageCount,
     );
   }
@@ -151,26 +147,54 @@ class TableLexiconNode extends LexiconNode {
         ({ letterKey, word }) =>
           letterKey === prefix && isWordAvailable(context.sources, word),
       )
-      .map(({ word }) => estimateWord(context, word, true));
+      .map(({ word }) =>
+        estimateWord(
+          context,
+          word,
+          findBigramCount(context.bigrams, word),
+          true,
+        ),
+      );
   }
 }
 
+function isLikelier(first: Bigram, second: Bigram): boolean {
+  return first.count === second.count
+    ? first.lastUsedAt >= second.lastUsedAt
+    : first.count > second.count;
+}
+
+function findNextWord(
+  sources: PredictionSources,
+  { text, source }: Bigram,
+): Word | undefined {
+  const { dictionary } = sources;
+  const key = { text, source, digitKey: computeUserDigitKey(dictionary, text) };
+  return isWordAvailable(sources, key)
+    ? findWord(dictionary.words, key)
+    : undefined;
+}
+
+/** Thousands of words may start a sentence, so this keeps the best `maxCount` instead of sorting all. */
 function listNextWords(context: UserContext, maxCount: number): WordEstimate[] {
-  const { words, diacritics } = context.sources.dictionary;
-  const estimates: WordEstimate[] = [];
-  for (const { text, source } of sortBigrams(context.bigrams)) {
-    if (estimates.length === maxCount) {
-      break;
+  const { sources, bigrams } = context;
+  const best: { bigram: Bigram; word: Word }[] = [];
+  // The latest bigrams come last and win ties.
+  for (let index = bigrams.length - 1; index >= 0; index--) {
+    const bigram = bigrams[index];
+    let rank = best.length;
+    while (rank > 0 && isLikelier(bigram, best[rank - 1].bigram)) {
+      rank--;
     }
-    if (isWordAvailable(context.sources, { text, source })) {
-      const digitKey = computeDigitKey(text, getCustomDigits(diacritics));
-      const word = findWord(words, { text, source, digitKey });
-      if (word) {
-        estimates.push(estimateWord(context, word, false));
-      }
+    const word = rank < maxCount && findNextWord(sources, bigram);
+    if (word) {
+      best.splice(rank, 0, { bigram, word });
+      best.splice(maxCount);
     }
   }
-  return estimates;
+  return best.map(({ bigram, word }) =>
+    estimateWord(context, word, bigram.count, false),
+  );
 }
 
 /** Covers added words, learned words and alias triggers. */

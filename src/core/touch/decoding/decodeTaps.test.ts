@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import { createWord } from '../../../../test/support/dictionaryFixtures';
 import {
   createContext,
   createPack,
   createSources,
+  generateVocabulary,
   listTexts,
   NO_CONTEXT,
 } from '../../../../test/support/predictionFixtures';
@@ -170,4 +172,36 @@ test('offers no word when key 1 more likely separates two words', () => {
     digits: '4616',
     candidates: [],
   });
+});
+
+test('decodes taps that arrive one at a time as it decodes them together', () => {
+  const sources = createSources([createPack(generateVocabulary(3000, 1))]);
+  const offset = fc.integer({ min: -499, max: 499 }).map(value => value / 1000);
+  const noisyTap = fc
+    .tuple(fc.constantFrom(1, 2, 3, 4), offset, offset)
+    .map(([digit, xOffset, yOffset]) => {
+      const { x, y } = getKeyCenter(digit);
+      return {
+        digit: String(digit),
+        point: { x: x + xOffset, y: y + yOffset },
+      };
+    });
+
+  fc.assert(
+    fc.property(
+      fc.noBias(fc.array(noisyTap, { minLength: 2, maxLength: 8 })),
+      taps => {
+        const decoder = createTouchDecoder(sources);
+
+        const decodedPrefixes = taps.map((_, index) =>
+          decoder.decodeTaps(taps.slice(0, index + 1), NO_CONTEXT),
+        );
+
+        expect(decodedPrefixes.at(-1)).toEqual(
+          createTouchDecoder(sources).decodeTaps(taps, NO_CONTEXT),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
 });

@@ -1,3 +1,4 @@
+import { removeDuplicateTexts } from '../../common/removeDuplicateTexts';
 import { PUNCTUATION_DIGIT, toLetterKey } from '../../languages/digitKey';
 import { findMatches } from '../../prediction/findMatches';
 import { chooseHighlight } from '../../prediction/highlight';
@@ -12,18 +13,8 @@ import {
 import type { Match } from '../../prediction/ranking';
 import type { DecodedWord, KeyTap } from '../touchDecoder';
 import { decodeShortSwipe } from './decodeSwipe';
-import {
-  searchSequences,
-  type DecodedSequence,
-  type SearchLimits,
-} from './searchSequences';
-import { createTapLattice } from './tapLattice';
-
-const TAP_SEARCH_LIMITS: SearchLimits = {
-  costMargin: 7,
-  sequenceCount: 2,
-  maxStepCount: 120,
-};
+import type { DecodedSequence } from './searchSequences';
+import { getLiteralDigits, type TapSearch } from './tapSearch';
 
 const ALTERNATIVE_INDEX = 2;
 
@@ -104,33 +95,20 @@ function insertAlternatives(
   if (exactMatches.length === 0 || candidates.length === 0) {
     return { digits, candidates, highlightedIndex };
   }
-  const strip = [
-    ...candidates.slice(0, index),
-    ...exactMatches,
-    ...candidates.slice(index),
-  ];
-  const texts = strip.map(candidate => candidate.text);
-  return {
-    digits,
-    candidates: strip.filter(
-      ({ text }, position) => texts.indexOf(text) === position,
-    ),
-    highlightedIndex,
-  };
+  const strip = candidates
+    .slice(0, index)
+    .concat(exactMatches, candidates.slice(index));
+  return { digits, candidates: removeDuplicateTexts(strip), highlightedIndex };
 }
 
 export function decodeTaps(
   model: LanguageModel,
   taps: readonly KeyTap[],
+  searchTaps: TapSearch,
 ): DecodedWord {
-  const literalDigits = taps.map(tap => tap.digit).join('');
+  const literalDigits = getLiteralDigits(taps);
   const literalMatches = findMatches(model.sources, literalDigits);
-  const interpretations = searchSequences(
-    model,
-    createTapLattice(taps),
-    literalDigits,
-    TAP_SEARCH_LIMITS,
-  )
+  const interpretations = searchTaps(model, taps)
     .map(interpretSequence)
     .concat(interpretLiterally(model.lexicon, literalDigits, literalMatches[0]))
     .sort((first, second) => second.likelihood - first.likelihood);

@@ -1,6 +1,10 @@
 import TinyQueue from 'tinyqueue';
 import { PUNCTUATION_DIGIT } from '../../languages/digitKey';
-import type { Lexicon, LexiconNode } from '../../prediction/model/lexicon';
+import {
+  DIGIT_COUNT,
+  type Lexicon,
+  type LexiconNode,
+} from '../../prediction/model/lexicon';
 import type { LatticeState } from './lattice';
 
 /** The tries ignore marks, so this estimates how few of a prefix's words have one. */
@@ -37,14 +41,26 @@ interface Step {
   priority: number;
 }
 
-export type StepQueue = TinyQueue<Step>;
+export interface LatticeWalk {
+  /** Cheapest on top. */
+  queue: TinyQueue<Step>;
+  /** The hypotheses that have reached a final state. */
+  finalHypotheses: Hypothesis[];
+  takenPriorities: number[];
+}
 
 function createPrefix(
   digits: string,
   node: LexiconNode,
   wordCost: number,
 ): Prefix {
-  return { digits, node, wordCost, children: [], visitedStates: [] };
+  return {
+    digits,
+    node,
+    wordCost,
+    children: new Array(DIGIT_COUNT),
+    visitedStates: [],
+  };
 }
 
 function createChild(
@@ -66,7 +82,7 @@ function createChild(
 }
 
 function queueStep(
-  queue: StepQueue,
+  queue: TinyQueue<Step>,
   parent: Hypothesis,
   edgeIndex: number,
 ): void {
@@ -82,31 +98,60 @@ function queueStep(
   }
 }
 
-/** Returns the first steps of a best-first walk, cheapest on top. */
-export function createStepQueue(
+function addHypothesis(walk: LatticeWalk, hypothesis: Hypothesis): void {
+  queueStep(walk.queue, hypothesis, 0);
+  if (hypothesis.state.isFinal) {
+    walk.finalHypotheses.push(hypothesis);
+  }
+}
+
+/** Starts a best-first walk through the lattice and each trie. */
+export function startWalk(
   lattice: LatticeState,
   lexicon: Lexicon,
-): StepQueue {
+): LatticeWalk {
   const queue = new TinyQueue<Step>(
     [],
     (first, second) => first.priority - second.priority,
   );
+  const walk = { queue, finalHypotheses: [], takenPriorities: [] };
   for (const root of lexicon) {
     const prefix = createPrefix('', root, -Math.log(root.bestProbability));
-    queueStep(queue, { prefix, state: lattice, touchCost: 0 }, 0);
+    addHypothesis(walk, { prefix, state: lattice, touchCost: 0 });
   }
-  return queue;
+  return walk;
+}
+
+/** Continues the final hypotheses, after edges have been added to their states. */
+export function resumeWalk({ queue, finalHypotheses }: LatticeWalk): void {
+  finalHypotheses
+    .splice(0)
+    .forEach(hypothesis => queueStep(queue, hypothesis, 0));
+}
+
+/** Ignores the costlier steps that a resumed walk took earlier, so that it ends where a new walk would. */
+export function exceedsStepCount(
+  { takenPriorities }: LatticeWalk,
+  step: Step,
+  maxStepCount: number,
+): boolean {
+  return (
+    takenPriorities.length >= maxStepCount &&
+    takenPriorities.filter(priority => priority <= step.priority).length >=
+      maxStepCount
+  );
 }
 
 /**
- * Returns null if no word has the new prefix, or a cheaper path has reached it.
+ * Returns the new hypothesis if it is final and no cheaper path has reached it.
  * Edges are sorted by cost, so a step queues only its next sibling and its first child.
  */
 export function takeStep(
-  queue: StepQueue,
-  { parent, edgeIndex }: Step,
+  walk: LatticeWalk,
+  { parent, edgeIndex, priority }: Step,
 ): Hypothesis | null {
-  queueStep(queue, parent, edgeIndex + 1);
+  walk.takenPriorities.push(priority);
+  queueStep(walk.queue, parent, edgeIndex + 1);
   const { digit, cost, target } = parent.state.edges[edgeIndex];
   const { children } = parent.prefix;
   if (children[digit] === undefined) {
@@ -122,6 +167,6 @@ export function takeStep(
     state: target,
     touchCost: parent.touchCost + cost,
   };
-  queueStep(queue, hypothesis, 0);
-  return hypothesis;
+  addHypothesis(walk, hypothesis);
+  return target.isFinal ? hypothesis : null;
 }

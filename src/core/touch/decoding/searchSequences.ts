@@ -7,7 +7,13 @@ import type { LanguageModel } from '../../prediction/model/languageModel';
 import type { WordEstimate } from '../../prediction/model/lexicon';
 import { getHiddenWordSet } from '../../prediction/ranking';
 import type { LatticeState } from './lattice';
-import { createStepQueue, takeStep, type Hypothesis } from './latticeWalk';
+import {
+  exceedsStepCount,
+  startWalk,
+  takeStep,
+  type Hypothesis,
+  type LatticeWalk,
+} from './latticeWalk';
 
 export interface SearchLimits {
   /** The search ends at this cost above the best sequence. */
@@ -45,50 +51,54 @@ function listOfferedWords(
   { prefix }: Hypothesis,
   literalDigits: string,
 ): WordEstimate[] {
+  const words = prefix.node.listWords();
+  if (words.length === 0) {
+    return [];
+  }
   const query = createDigitQuery(prefix.digits);
   const hiddenWords = getHiddenWordSet(sources.dictionary.hiddenWords);
-  return prefix.node
-    .listWords()
-    .filter(
-      ({ match }) =>
-        hasTypedMarks(match.digitKey, query) &&
-        !isUntypedElision(match, query) &&
-        !hiddenWords.has(match.text) &&
-        (!match.isOffensive || prefix.digits === literalDigits),
-    );
+  return words.filter(
+    ({ match }) =>
+      hasTypedMarks(sources, match, query) &&
+      !isUntypedElision(match, query) &&
+      !hiddenWords.has(match.text) &&
+      (!match.isOffensive || prefix.digits === literalDigits),
+  );
 }
 
 function computeCostLimit(
-  sequences: Iterable<DecodedSequence>,
+  sequences: readonly DecodedSequence[],
   { costMargin, sequenceCount }: SearchLimits,
 ): number {
-  const costs = Float64Array.from(
-    sequences,
-    ({ touchCost, probability }) => touchCost - Math.log(probability),
+  const costs = new Float64Array(
+    sequences.map(
+      ({ touchCost, probability }) => touchCost - Math.log(probability),
+    ),
   ).sort();
   return Math.min(costs[0] + costMargin, costs[sequenceCount - 1] ?? Infinity);
 }
 
-/**
- * Finds the likeliest digit sequences by a best-first search over the lattice
- * and the model's tries. Only `literalDigits` may give an offensive word.
- */
-export function searchSequences(
+/** Continues `walk` up to `limits`. Only `literalDigits` may give an offensive word. */
+export function collectSequences(
   model: LanguageModel,
-  lattice: LatticeState,
+  walk: LatticeWalk,
   literalDigits: string,
   limits: SearchLimits,
 ): DecodedSequence[] {
-  const queue = createStepQueue(lattice, model.lexicon);
   const sequences = new Map<string, DecodedSequence>();
   let costLimit = Infinity;
   for (let stepCount = 0; stepCount < limits.maxStepCount; stepCount++) {
-    const step = queue.pop();
-    if (!step || step.cost > costLimit) {
+    const step = walk.queue.peek();
+    if (
+      !step ||
+      step.cost > costLimit ||
+      exceedsStepCount(walk, step, limits.maxStepCount)
+    ) {
       break;
     }
-    const hypothesis = takeStep(queue, step);
-    if (!hypothesis?.state.isFinal) {
+    walk.queue.pop();
+    const hypothesis = takeStep(walk, step);
+    if (!hypothesis) {
       continue;
     }
     const sequence =
@@ -101,8 +111,19 @@ export function searchSequences(
         (sum, word) => sum + word.probability,
         0,
       );
-      costLimit = computeCostLimit(sequences.values(), limits);
+      costLimit = computeCostLimit([...sequences.values()], limits);
     }
   }
   return [...sequences.values()];
+}
+
+/** Finds the likeliest digit sequences by a best-first search over the lattice and the model's tries. */
+export function searchSequences(
+  model: LanguageModel,
+  lattice: LatticeState,
+  literalDigits: string,
+  limits: SearchLimits,
+): DecodedSequence[] {
+  const walk = startWalk(lattice, model.lexicon);
+  return collectSequences(model, walk, literalDigits, limits);
 }

@@ -1,4 +1,3 @@
-import { memoizeByIdentity } from '../../common/memoizeByIdentity';
 import type { KeyTap } from '../touchDecoder';
 import { computeKeyCost, getKeyCenter, GRID_DIGITS } from './keyCost';
 import { sortEdges, type LatticeEdge, type LatticeState } from './lattice';
@@ -14,11 +13,14 @@ function isTowardsKey(tapOffset: number, keyOffset: number): boolean {
   );
 }
 
-/** Returns the keys that the tap may mean. The key that was hit costs 0. */
-const listTapKeys = memoizeByIdentity(({ digit: hitKey, point }: KeyTap) => {
+/** Returns one edge per key that the tap may mean. The key that was hit costs 0. */
+function listTapEdges(
+  { digit: hitKey, point }: KeyTap,
+  target: LatticeState,
+): LatticeEdge[] {
   const hitDigit = Number(hitKey);
   if (!point) {
-    return [{ digit: hitDigit, cost: 0 }];
+    return [{ digit: hitDigit, cost: 0, target }];
   }
   const hitCenter = getKeyCenter(hitDigit);
   const hitCost = computeKeyCost(point, hitCenter);
@@ -31,19 +33,22 @@ const listTapKeys = memoizeByIdentity(({ digit: hitKey, point }: KeyTap) => {
   }).map(digit => ({
     digit,
     cost: computeKeyCost(point, getKeyCenter(digit)) - hitCost,
+    target,
   }));
-});
-
-function listTapEdges(tap: KeyTap, target: LatticeState): LatticeEdge[] {
-  return sortEdges(
-    listTapKeys(tap).map(({ digit, cost }) => ({ digit, cost, target })),
-  );
 }
 
-/** Returns a chain with one link per tap. */
-export function createTapLattice(taps: readonly KeyTap[]): LatticeState {
-  return taps.reduceRight<LatticeState>(
-    (target, tap) => ({ isFinal: false, edges: listTapEdges(tap, target) }),
-    { isFinal: true, edges: [] },
-  );
+/** Returns the lattice of no taps. */
+export function createFinalState(): LatticeState {
+  return { isFinal: true, edges: [] };
+}
+
+/** Extends the chain that ends at `finalState` by one tap, and returns its new final state. */
+export function appendTapState(
+  finalState: LatticeState,
+  tap: KeyTap,
+): LatticeState {
+  const target = createFinalState();
+  finalState.isFinal = false;
+  finalState.edges = sortEdges(listTapEdges(tap, target));
+  return target;
 }
