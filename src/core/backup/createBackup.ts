@@ -2,9 +2,13 @@ import type { AliasInput } from '../dictionary/aliases';
 import { listEntries } from '../dictionary/groupedTable';
 import type { UserDictionary } from '../dictionary/userDictionary';
 import type { WordInput } from '../dictionary/userWords';
+import type { WordTable } from '../dictionary/wordTable';
 import type { LanguageCode } from '../languages/languageCodes';
+import { compareStrings } from '../packs/compareStrings';
 import type { Preferences } from '../settings/preferences';
 import type { Backup } from './backupFormat';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The part of the watch's data that a backup covers. Bigrams are left out, because they reveal sentences. */
 export interface UserData extends Omit<UserDictionary, 'bigrams'> {
@@ -18,6 +22,19 @@ export interface DictionaryEntries {
   aliases: readonly AliasInput[];
 }
 
+/** Sorts by text and rounds `lastUsedAt` down to the day, because the order of use reveals sentences. */
+function listBackupWords(table: WordTable): Backup['words'] {
+  return listEntries(table)
+    .sort((first, second) => compareStrings(first.text, second.text))
+    .map(({ text, source, frequency, isUserAdded, lastUsedAt }) => ({
+      text,
+      source,
+      frequency,
+      isUserAdded,
+      lastUsedAt: lastUsedAt - (lastUsedAt % DAY_MS),
+    }));
+}
+
 export function createBackup(
   userData: UserData,
   watchName: string,
@@ -26,15 +43,7 @@ export function createBackup(
   return {
     createdAt,
     watchName,
-    words: listEntries(userData.words).map(
-      ({ text, source, frequency, isUserAdded, lastUsedAt }) => ({
-        text,
-        source,
-        frequency,
-        isUserAdded,
-        lastUsedAt,
-      }),
-    ),
+    words: listBackupWords(userData.words),
     aliases: [...userData.aliases],
     hiddenWords: [...userData.hiddenWords],
     diacritics: [...userData.diacritics],

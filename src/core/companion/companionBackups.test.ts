@@ -20,7 +20,7 @@ import { MAX_ALIAS_COUNT } from '../dictionary/aliases';
 import { listUserWords } from '../dictionary/userWords';
 import { createWordTable } from '../dictionary/wordTable';
 
-const WORDS = ['Nonet', 'żółwik', 'constructor'].map(text =>
+const WORDS = ['Nonet', 'constructor', 'żółwik'].map(text =>
   createPersonalWord(text),
 );
 const ALIASES = [createAlias('omw', 'On my way!'), createAlias('xd', 'xD')];
