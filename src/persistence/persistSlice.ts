@@ -38,7 +38,7 @@ export function persistSlice<State extends object>(
 ): Reducer<State> {
   const { key, version, throttleMs } = format;
   const sliceStorage = createSliceStorage(key, keyValueStorage, writeQueue);
-  // Stays false if invalid data could not be quarantined, so that it is not overwritten.
+  // Stays false if reading throws, so that the initial state does not replace unread data.
   let isWritable = false;
 
   const storage: Storage = {

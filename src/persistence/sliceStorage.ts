@@ -1,6 +1,6 @@
 import { KEY_PREFIX } from 'redux-persist';
 import type { KeyValueStorage } from '../core/storage/keyValueStorage';
-import { quarantineValue } from '../core/storage/quarantine';
+import { createQuarantineKey } from '../core/storage/quarantine';
 import type { WriteQueue } from './writeQueue';
 
 export type SliceFields = Record<string, unknown>;
@@ -10,10 +10,11 @@ export interface SliceStorage {
   readFields(): SliceFields;
   /** Serialises only the fields that are not identical to those last read or written. */
   writeFields(fields: SliceFields): Promise<unknown>;
+  /** Queues a copy of each stored field. No later write happens until the copies have succeeded. */
   quarantineFields(): void;
 }
 
-/** Stands for a field that is not JSON. No schema accepts it. */
+/** The value of a field that is not valid JSON. No schema accepts it. */
 const UNREADABLE_FIELD = Symbol('unreadable field');
 
 function parseField(text = ''): unknown {
@@ -58,7 +59,13 @@ export function createSliceStorage(
         ]),
       );
     },
-    quarantineFields: () =>
-      listFieldKeys().forEach(key => quarantineValue(storage, key)),
+    quarantineFields() {
+      writeQueue.enqueueValues(
+        listFieldKeys().map(key => [
+          createQuarantineKey(key),
+          storage.getString(key) ?? null,
+        ]),
+      );
+    },
   };
 }

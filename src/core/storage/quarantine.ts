@@ -2,11 +2,16 @@ import type { KeyValueStorage } from './keyValueStorage';
 
 const QUARANTINE_PREFIX = 'quarantine:';
 
-/** Copies a value that failed validation to a key that is never overwritten. */
+/** The result is never overwritten by a later failure of `key`. */
+export function createQuarantineKey(key: string): string {
+  return `${QUARANTINE_PREFIX}${key}:${Date.now()}`;
+}
+
+/** Copies a value that failed validation to its quarantine key. */
 export function quarantineValue(storage: KeyValueStorage, key: string): void {
   const value = storage.getString(key);
   if (value !== undefined) {
-    storage.setString(`${QUARANTINE_PREFIX}${key}:${Date.now()}`, value);
+    storage.setString(createQuarantineKey(key), value);
   }
 }
 

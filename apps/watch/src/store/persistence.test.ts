@@ -8,7 +8,7 @@ import {
   createTestWatch,
   restartTestWatch,
 } from '../../../../test/support/testWatch';
-import { addWord } from './dictionaryThunks';
+import { addWord, saveAlias } from './dictionaryThunks';
 import { selectUserWords } from './selectors';
 import { keyboardHidden, wordUsed } from './sharedActions';
 
@@ -105,17 +105,51 @@ describe.each([
   });
 });
 
-test('invalid data that could not be quarantined is not overwritten', async () => {
-  const conditions = { ...createDeviceConditions(), isStorageFull: true };
-  const { store, memory } = await createWatchWithValues(
-    { [ALIASES_KEY]: '{' },
-    { conditions },
-  );
-  conditions.isStorageFull = false;
+describe('invalid data that is found while storage is full', () => {
+  const alias = { trigger: 'xd', replacement: 'xD' };
 
-  await store.flushStorage();
+  function createFullWatch() {
+    const conditions = { ...createDeviceConditions(), isStorageFull: true };
+    return createWatchWithValues({ [ALIASES_KEY]: '{' }, { conditions });
+  }
 
-  expect(memory.values.get(ALIASES_KEY)).toBe('{');
+  test('is not overwritten while it cannot be quarantined', async () => {
+    const { store, services, memory } = await createFullWatch();
+    jest
+      .spyOn(services.keyValueStorage, 'setString')
+      .mockImplementation((key, value) => {
+        if (key.startsWith('quarantine:')) {
+          throw new Error('no space left');
+        }
+        memory.values.set(key, value);
+      });
+
+    store.dispatch(saveAlias(alias));
+    await store.flushStorage();
+
+    expect(memory.values.get(ALIASES_KEY)).toBe('{');
+  });
+
+  test('is quarantined after space has been freed', async () => {
+    const { store, services, conditions } = await createFullWatch();
+    const storage = services.keyValueStorage;
+    conditions.isStorageFull = false;
+
+    await store.flushStorage();
+
+    expect(listQuarantinedKeys(storage).map(storage.getString)).toEqual(['{']);
+  });
+
+  test('does not prevent later changes from being stored', async () => {
+    const watch = await createFullWatch();
+    watch.conditions.isStorageFull = false;
+
+    watch.store.dispatch(saveAlias(alias));
+    await watch.store.flushStorage();
+
+    const { store } = await restartTestWatch(watch);
+    expect(store.getState().aliases.entries).toMatchObject([alias]);
+  });
 });
 
 test.each([
