@@ -4,13 +4,16 @@ import { PACK_DIRECTORY } from '../packs/packFiles';
 import { learnedDataCleared, userDataErased } from '../store/sharedActions';
 import type { WatchRuntime } from './watchRuntime';
 
-/** Clears usage counts, bigrams and recents, in the storage file too. */
+/** Clears usage counts, bigrams and recents, in the storage file too. Rejects if the write fails. */
 export async function clearLearnedData({
   store,
   services,
 }: WatchRuntime): Promise<void> {
   store.dispatch(learnedDataCleared());
-  await store.flushStorage();
+  const isStored = await store.flushStorage();
+  if (!isStored) {
+    throw new Error('learned data could not be removed from storage');
+  }
   services.keyValueStorage.compactFile();
 }
 
@@ -25,7 +28,7 @@ export async function eraseWatchData({
     await endpointStore.writeEndpoint(service, null);
   }
   await fileStorage.removePath(PACK_DIRECTORY);
-  // Follows the steps that can reject, because it closes the screen that offers Retry.
+  // This closes the screen that offers Retry, so every step that can reject comes first.
   store.dispatch(userDataErased());
   await store.flushStorage();
   listQuarantinedKeys(keyValueStorage).forEach(key =>

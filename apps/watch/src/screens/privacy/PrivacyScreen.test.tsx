@@ -37,6 +37,15 @@ test('clearing learned data keeps the words that the user added', async () => {
   expect(selectUserWords(store.getState())).toHaveLength(1);
 });
 
+test('clearing learned data reports a failed write', async () => {
+  const { conditions } = await openHome();
+  conditions.isStorageFull = true;
+
+  await pressControls('Privacy', 'Clear learned data', 'Clear');
+
+  expect(screen.getByText('Couldn’t delete everything')).toBeOnTheScreen();
+});
+
 describe('erasing everything', () => {
   test('returns to the first run', async () => {
     await openHome();
