@@ -8,6 +8,8 @@ test.each([
   ['a Turkish capital', 'istanbul', 'İstanbul'],
   ['an apostrophe', 'i dosnt know', 'I doesn’t know'],
   ['a small respelling', 'definately tomorow', 'Definitely tomorrow'],
+  ['an apostrophe in a negation', 'i cant go', 'I can’t go'],
+  ['another form of a negation', 'kein zeit', 'Keine Zeit'],
   ['swapped letters', 'teh end', 'The end'],
   ['a split word', 'thanks alot', 'Thanks a lot'],
   ['joined words', 'haus tür schlüssel', 'Haustürschlüssel'],
@@ -42,6 +44,26 @@ test.each([
   ['a flood of punctuation', 'hello', `Hello${'!'.repeat(50)}`],
 ])('rejects %s', (_name, original, reply) => {
   expect(preservesContent(original, reply)).toBe(false);
+});
+
+describe.each([
+  ['can', 'can’t'],
+  ['could', 'couldn’t'],
+  ['now', 'not'],
+  ['ever', 'never'],
+  ['possible', 'impossible'],
+  ['eine', 'keine'],
+  ['chci', 'nechci'],
+  ['möjlig', 'omöjlig'],
+  ['geldi', 'gelmedi'],
+])('the negation of "%s" as "%s"', (word, negatedWord) => {
+  test('cannot be added', () => {
+    expect(preservesContent(word, negatedWord)).toBe(false);
+  });
+
+  test('cannot be removed', () => {
+    expect(preservesContent(negatedWord, word)).toBe(false);
+  });
 });
 
 test('rejects a word that is added at any position', () => {

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { toSearchTerms } from '../common/searchTerms';
+import negationWords from './negationWords.json';
 import numberWords from './numberWords.json';
 
 /** Counts the words on both sides of one split or join. */
@@ -18,6 +19,13 @@ const TOKEN_PATTERN = new RegExp(`${WORD}|${NUMBER}|${SYMBOL}`, 'gu');
 const NUMBER_WORD_SETS = Object.values(numberWords).map(
   words => new Set(toSearchTerms(words).split(' ')),
 );
+
+const NEGATION_WORDS = new Set(
+  tokenize(Object.values(negationWords).join(' ')).map(({ text }) => text),
+);
+
+/** As in Swedish "omöjlig" and Danish "umulig". */
+const ONE_LETTER_NEGATION_PREFIXES = ['o', 'u'];
 
 interface Token {
   /** A word is in lower case, without diacritics. */
@@ -58,10 +66,21 @@ function countEdits(first: string, second: string): number {
   return isSwap ? 1 : editCount;
 }
 
+/** Two added letters can be an affix, as in "unhappy", "couldn't" and Czech "nechci". */
+function mayNegateWord(word: string, respelling: string): boolean {
+  return (
+    respelling.length - word.length >= 2 ||
+    ONE_LETTER_NEGATION_PREFIXES.some(prefix => prefix + word === respelling) ||
+    (NEGATION_WORDS.has(respelling) && !NEGATION_WORDS.has(word))
+  );
+}
+
 function isRespelling(first: string, second: string): boolean {
   const wordLength = Math.max(first.length, second.length);
   return (
     countEdits(first, second) <= getMaxEditDistance(wordLength) &&
+    !mayNegateWord(first, second) &&
+    !mayNegateWord(second, first) &&
     // "million" and "billion" are one edit apart.
     !NUMBER_WORD_SETS.some(words => words.has(first) && words.has(second))
   );
@@ -103,9 +122,9 @@ function matchSingleToken(original: Token, reply: Token): Match | null {
 
 /**
  * Returns true if `replyText` has the words of `originalText`, in order, and
- * the same numbers and symbols. Case, diacritics and punctuation are ignored.
- * A word may be respelled, or else split or joined: allowing both at once
- * would accept "cat" as "a cat".
+ * the same numbers, symbols and negations. Case, diacritics and punctuation are
+ * ignored. A word may be respelled, or else split or joined: allowing both at
+ * once would accept "cat" as "a cat".
  */
 export function preservesContent(
   originalText: string,
