@@ -10,6 +10,8 @@ export interface Row {
 
 /** Exceeds the word and alias limits together, to allow for headings and invalid entries. */
 export const MAX_FILE_ENTRY_COUNT = 25_000;
+/** Bounds the time spent on blank lines, which are not entries. */
+export const MAX_LINE_COUNT = 100_000;
 export const DELIMITER_PATTERN = /[\t;,|]/;
 
 const DEFAULT_DELIMITER = ',';
@@ -63,6 +65,15 @@ function checkEntryCount(entryCount: number): void {
   }
 }
 
+function checkLineNumber(lineNumber: number): void {
+  if (lineNumber > MAX_LINE_COUNT) {
+    throw new WordListError(
+      'tooManyLines',
+      `lineNumber ${lineNumber} exceeds ${MAX_LINE_COUNT}`,
+    );
+  }
+}
+
 /** Splits plain or CSV text into its non-blank rows. Throws a `WordListError` if the file is refused. */
 export function parseRows(fileText: string): Row[] {
   const text = fileText
@@ -84,6 +95,7 @@ export function parseRows(fileText: string): Row[] {
           lineNumber,
         );
       }
+      checkLineNumber(lineNumber);
       // A list can have one entry per row, or all entries in one row.
       checkEntryCount(Math.max(rows.length, data.length));
       const cells = data.map(cell => cell.trim());

@@ -76,6 +76,12 @@ test.each([
   await expect(rows).rejects.toMatchObject({ code: 'tooManyWords' });
 });
 
+test('refuses a million blank lines before a word', async () => {
+  const { rows } = startReading(Buffer.from(`${'\n'.repeat(1_000_000)}tea`));
+
+  await expect(rows).rejects.toMatchObject({ code: 'tooManyLines' });
+});
+
 test('removes its copy of the file', async () => {
   const { rows, files } = startReading(Buffer.from('tea'));
 

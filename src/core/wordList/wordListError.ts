@@ -3,6 +3,7 @@ import { CodedError } from '../common/codedError';
 type WordListErrorCode =
   | 'tooLarge'
   | 'tooManyWords'
+  | 'tooManyLines'
   | 'notUtf8Text'
   | 'unbalancedQuote'
   | 'empty';

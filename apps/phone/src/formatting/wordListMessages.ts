@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { isStorageFullError } from '../../../../src/core/storage/fileStorage';
 import type { SkipReason } from '../../../../src/core/wordList/importRows';
+import { MAX_LINE_COUNT } from '../../../../src/core/wordList/parseRows';
 import { MAX_WORD_LIST_BYTES } from '../../../../src/core/wordList/readWordListFile';
 import { WordListError } from '../../../../src/core/wordList/wordListError';
 import { formatFileSize } from '../../../../src/localization/formatters';
@@ -40,6 +41,7 @@ export function formatFileError(error: unknown, t: TFunction): string {
     }
     return t(`phone.import.errors.${error.code}`, {
       limit: formatFileSize(MAX_WORD_LIST_BYTES, t),
+      maxLineCount: MAX_LINE_COUNT,
       lineNumber: error.lineNumber,
     });
   }

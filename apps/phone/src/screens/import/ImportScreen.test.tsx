@@ -64,6 +64,7 @@ test.each([
   [/isn’t UTF-8 text\. Save it again/, Buffer.from('café', 'latin1')],
   [/up to 2 MB/, new Uint8Array(MAX_WORD_LIST_BYTES + 1)],
   [/up to 20,000 words/, Buffer.from('a\n'.repeat(100_000))],
+  [/up to 100,000 lines/, Buffer.from(`${'\n'.repeat(100_000)}tea`)],
   [/up to 2,000 aliases/, createFile(2001, index => `a${index},text`)],
   [/quotation mark on line 2/, Buffer.from('tea\n"milk')],
 ])('refuses a file with the message %s', async (expectedMessage, bytes) => {
