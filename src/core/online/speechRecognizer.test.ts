@@ -21,6 +21,14 @@ function startRecognizer(levels) {
   return { recorder, transcribe, controller, events };
 }
 
+test('reports the level while it listens', async () => {
+  const { events } = startRecognizer([0.02, 0.07]);
+
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(events.at(-1)).toMatchObject({ type: 'level', level: 0.07 });
+});
+
 test.each([
   ['1.5 s after speech', repeatLevels([0.001, 0.02], 5), 2500],
   [
