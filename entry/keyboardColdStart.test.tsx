@@ -6,6 +6,8 @@ import { mountRoot } from '../test/nativeModules/mountRoot';
 import { startEditorSession } from '../test/nativeModules/watchModules';
 import { ROOT_NAMES } from '../src/native/rootNames';
 
+jest.useFakeTimers();
+
 // Jest evaluates every static import, whereas Metro defers some, so the watch loads at most these modules.
 let loadedPaths;
 

@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  renderKeyboard,
-  tapDigits,
-  tapKey,
-} from '../support/keyboard';
+import { advanceTimeSync } from '../support/fakeTime';
+import { renderKeyboard, tapDigits, tapKey } from '../support/keyboard';
 
 jest.useFakeTimers();
 
@@ -12,7 +8,7 @@ test('three taps on 3 in multi-tap mode commit "f" after one second', async () =
   tapKey('mode');
 
   tapDigits('333');
-  advanceTime(1000);
+  advanceTimeSync(1000);
 
   expect(editor.buffer.getValue()).toMatchObject({
     text: 'f',

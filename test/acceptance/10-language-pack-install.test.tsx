@@ -1,10 +1,11 @@
 import { selectEnabledLanguageCodes } from '../../apps/watch/src/store/selectors';
-import { getWatchScreen, renderPairedApps } from '../support/bothApps';
-import { advanceTime } from '../support/fakeTime';
+import {
+  getWatchScreen,
+  renderPairedApps,
+  waitForTransfer,
+} from '../support/bothApps';
 import { getPhoneScreen, pressOnPhone } from '../support/phoneApp';
 import { createConfiguredWatch, pressControls } from '../support/watchApp';
-
-const TRANSFER_DURATION_MS = 5000;
 
 jest.useFakeTimers();
 
@@ -17,7 +18,7 @@ async function installPolishFromPhone() {
     jobs.forEach(job => jobStates.add(job.state)),
   );
   await pressOnPhone('Language packs', 'Install Polski');
-  await advanceTime(TRANSFER_DURATION_MS);
+  await waitForTransfer();
   return { watch, jobStates };
 }
 

@@ -7,9 +7,9 @@ import {
   getWatchScreen,
   renderBothApps,
   renderPairedApps,
+  waitForTransfer,
 } from '../support/bothApps';
 import { readPairingCode } from '../support/companionScreens';
-import { advanceTime } from '../support/fakeTime';
 import {
   getPhoneScreen,
   pressOnPhone,
@@ -21,7 +21,6 @@ import {
   swipeBack,
 } from '../support/watchApp';
 
-const TRANSFER_DURATION_MS = 5000;
 const WORDS = ['parkrun', 'hangry', 'Späti', 'żółw', 'Okonomiyaki'];
 const ALIASES = [
   { trigger: 'omw', replacement: 'On my way!' },
@@ -46,7 +45,7 @@ test('a backup restores 5 words and 2 aliases to a reinstalled watch', async () 
   await pressOnPhone('Done', 'Back');
   await pressControls('Done');
   await pressOnPhone('Backup', 'Restore to watch', 'Restore');
-  await advanceTime(TRANSFER_DURATION_MS);
+  await waitForTransfer();
 
   expect(getPhoneScreen().getByLabelText('Words added: 5')).toBeOnTheScreen();
   await pressControls('Dictionary, 5 words');

@@ -11,7 +11,7 @@ import {
   type FakeTransportPair,
 } from '../../dev/fakes/fakeFrameTransport';
 import { readPairingCode } from './companionScreens';
-import { waitForTransition } from './fakeTime';
+import { advanceTime, waitForTransition } from './fakeTime';
 import {
   createPhoneElement,
   createTestPhone,
@@ -20,6 +20,12 @@ import {
   type TestPhone,
 } from './phoneApp';
 import type { TestWatch } from './testWatch';
+
+const TRANSFER_DURATION_MS = 5000;
+
+export function waitForTransfer() {
+  return advanceTime(TRANSFER_DURATION_MS);
+}
 
 export function getWatchScreen() {
   return within(screen.getByTestId('watch'));

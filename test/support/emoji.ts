@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readAssetFromDisk } from '../../dev/fakes/readAssetFromDisk';
 import { loadEmojiCatalog } from '../../src/core/emoji/emojiCatalog';
 
 /** Loads the bundled emoji data. `readPaths` lists the assets that were read. */
@@ -9,9 +8,9 @@ export async function loadTestCatalog({
 } = {}) {
   const readPaths = [];
   const fileStorage = {
-    readAssetText: assetPath => {
+    readAssetText: async assetPath => {
       readPaths.push(assetPath);
-      return readFile(join(__dirname, '../../assets', assetPath), 'utf8');
+      return new TextDecoder().decode(await readAssetFromDisk(assetPath));
     },
   };
   const catalog = await loadEmojiCatalog({

@@ -9,6 +9,7 @@ import {
   BASE_LETTERS,
   computeDigitKey,
 } from '../../src/core/languages/digitKey';
+import { advanceTimeSync } from './fakeTime';
 import {
   createTestWatch,
   type TestWatch,
@@ -39,10 +40,6 @@ export async function renderKeyboard({
   const editor = createFakeTextEditor(editorOptions);
   render(<KeyboardApp runtime={testWatch.runtime} editor={editor} />);
   return { watch: testWatch, editor, getText: editor.text.getValue };
-}
-
-export function advanceTime(durationMs: number) {
-  act(() => jest.advanceTimersByTime(durationMs));
 }
 
 function getKeyCenter(key: string) {
@@ -91,7 +88,7 @@ export function touchKey(key: string, identifier = 0) {
 
 function holdKey(key: string, durationMs: number) {
   const touch = touchKey(key);
-  advanceTime(durationMs);
+  advanceTimeSync(durationMs);
   touch.release();
 }
 
@@ -116,7 +113,7 @@ export function spellText(text: string) {
     } else {
       const digit = computeDigitKey(character);
       tapDigits(digit.repeat(BASE_LETTERS[digit].indexOf(character) + 1));
-      advanceTime(MULTITAP_PAUSE_MS);
+      advanceTimeSync(MULTITAP_PAUSE_MS);
     }
   }
 }
@@ -126,9 +123,9 @@ export function dragAcrossKeys(digits: string) {
   const touch = touchKey(digits[0]);
   for (const digit of digits) {
     touch.moveTo(getKeyCenter(digit));
-    advanceTime(SWIPE_DWELL_MS);
+    advanceTimeSync(SWIPE_DWELL_MS);
     touch.moveTo(getKeyCenter(digit));
-    advanceTime(SWIPE_SAMPLE_INTERVAL_MS);
+    advanceTimeSync(SWIPE_SAMPLE_INTERVAL_MS);
   }
   return touch;
 }

@@ -3,6 +3,7 @@ import { preferencesChanged } from '../../apps/watch/src/store/preferencesSlice'
 import { REPLY_DELAY_MS } from '../../dev/fakes/fakeOnlineServices';
 import { writeSampleEndpoints } from '../../dev/fakes/sampleEndpoints';
 import type { Preferences } from '../../src/core/settings/preferences';
+import { advanceTime } from './fakeTime';
 import { openPanel, renderKeyboard, tapKey } from './keyboard';
 
 // These utilities need `jest.useFakeTimers()`.
@@ -19,8 +20,8 @@ export async function renderOnlineKeyboard(
   return keyboard;
 }
 
-export async function waitForReply(durationMs = REPLY_DELAY_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+export function waitForReply() {
+  return advanceTime(REPLY_DELAY_MS);
 }
 
 /** Presses a control without advancing time. */

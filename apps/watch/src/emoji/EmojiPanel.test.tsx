@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTimeSync } from '../../../../test/support/fakeTime';
 import {
-  advanceTime,
   openPanel,
   renderKeyboard,
   spellText,
@@ -57,9 +57,9 @@ test('Backspace repeats until it is released', async () => {
   const { getText } = await openEmojiPanel({ initialText: '🍕🍕🍕🍕🍕' });
 
   fireEvent(screen.getByTestId('emoji-backspace'), 'longPress');
-  advanceTime(300);
+  advanceTimeSync(300);
   fireEvent(screen.getByTestId('emoji-backspace'), 'pressOut');
-  advanceTime(1000);
+  advanceTimeSync(1000);
 
   expect(getText()).toBe('🍕🍕');
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { darkColors } from '../../../../src/theme/colors';
+import { advanceTimeSync } from '../../../../test/support/fakeTime';
 import {
-  advanceTime,
   dragAcrossKeys,
   getSuggestions,
   renderKeyboard,
@@ -132,7 +132,7 @@ describe('touches', () => {
   test('a tap whose release is delivered 300 ms late is not a long press', async () => {
     const { getText } = await renderKeyboard();
     const touch = touchKey('2');
-    advanceTime(200);
+    advanceTimeSync(200);
     const releaseTime = Date.now();
 
     jest.setSystemTime(releaseTime + 300);
@@ -145,7 +145,7 @@ describe('touches', () => {
     const { getText } = await renderKeyboard();
 
     touchKey('2').cancel();
-    advanceTime(1000);
+    advanceTimeSync(1000);
 
     expect(getText()).toBe('');
   });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../../test/support/fakeTime';
 import {
   openPanel,
   spellText,
@@ -119,7 +120,7 @@ test.each([
     watch.conditions.serviceFault = fault;
 
     await requestTranslation();
-    await waitForReply(10_000);
+    await advanceTime(10_000);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getText()).toBe('hello');
@@ -143,7 +144,7 @@ test('typing makes no request and reads no network state', async () => {
   const isOnline = jest.spyOn(watch.services.connectivity, 'isOnline');
 
   tapDigits('435560');
-  await waitForReply(20_000);
+  await advanceTime(20_000);
 
   expect(isOnline).not.toHaveBeenCalled();
   expect(watch.onlineRequests).toEqual([]);

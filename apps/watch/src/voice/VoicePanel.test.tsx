@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_TRANSCRIPT } from '../../../../dev/fakes/fakeOnlineServices';
+import { advanceTime } from '../../../../test/support/fakeTime';
 import { renderKeyboard } from '../../../../test/support/keyboard';
 import {
   dictateText,
@@ -7,7 +8,6 @@ import {
   pressAndWaitForReply,
   pressControl,
   renderOnlineKeyboard,
-  waitForReply,
 } from '../../../../test/support/onlineKeyboard';
 
 jest.useFakeTimers();
@@ -25,7 +25,7 @@ test('shows the transcript without a tap once the speaker is silent', async () =
   await renderOnlineKeyboard();
   await openVoicePanel();
 
-  await waitForReply(5000);
+  await advanceTime(5000);
 
   expect(screen.getByText(SAMPLE_TRANSCRIPT)).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('hiding the keyboard closes the microphone and sends nothing', async () => 
   act(() => editor.blur());
 
   expect(watch.isRecording()).toBe(false);
-  await waitForReply(20_000);
+  await advanceTime(20_000);
   expect(watch.onlineRequests).toEqual([]);
 });
 
@@ -67,7 +67,7 @@ test('Retry after a timeout resends the same audio', async () => {
   const { watch } = await renderOnlineKeyboard();
   watch.conditions.serviceFault = 'noAnswer';
   await dictateText();
-  await waitForReply(10_000);
+  await advanceTime(10_000);
   watch.conditions.serviceFault = 'none';
 
   await pressAndWaitForReply('Retry');

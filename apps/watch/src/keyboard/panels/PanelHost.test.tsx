@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTimeSync } from '../../../../../test/support/fakeTime';
 import {
-  advanceTime,
   getSuggestions,
   longPressKey,
   openPanel,
@@ -73,7 +73,7 @@ describe('hiding a candidate', () => {
       await openPanel(() =>
         fireEvent(screen.getByLabelText('gone'), 'longPress'),
       );
-      advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+      advanceTimeSync(DOUBLE_TAP_TIMEOUT_MS);
 
       pressButton(answer);
 
@@ -141,7 +141,7 @@ describe('adding a word', () => {
     spellText('zy');
 
     pressButton('Back');
-    advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+    advanceTimeSync(DOUBLE_TAP_TIMEOUT_MS);
     pressButton('Discard');
 
     expect(getText()).toBe(originalText);

@@ -1,10 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeTextEditor } from '../../../../../dev/fakes/fakeTextEditor';
-import {
-  advanceTime,
-  renderKeyboard,
-  tapKey,
-} from '../../../../../test/support/keyboard';
+import { advanceTimeSync } from '../../../../../test/support/fakeTime';
+import { renderKeyboard, tapKey } from '../../../../../test/support/keyboard';
 import { restartTestWatch } from '../../../../../test/support/testWatch';
 import {
   createConfiguredWatch,
@@ -30,7 +27,7 @@ test('a longer multi-tap timeout reaches an open keyboard', async () => {
 
   await pressControls('Preferences', /^Multi-tap delay/, 'Longer', 'Longer');
   tapKey('3');
-  advanceTime(850);
+  advanceTimeSync(850);
   tapKey('3');
 
   expect(editor.text.getValue()).toBe('e');
