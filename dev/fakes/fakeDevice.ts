@@ -36,7 +36,7 @@ export interface FakeDevice {
   memory: DeviceMemory;
   conditions: DeviceConditions;
   isForeground: MutableObservable<boolean>;
-  counters: { screenLockCount: number; appSettingsOpenCount: number };
+  counters: { keepScreenOnCount: number; appSettingsOpenCount: number };
   onlineRequests: RecordedRequest[];
 }
 
@@ -56,7 +56,7 @@ export function createFakeDevice(
     conditions,
     readAsset,
   );
-  const counters = { screenLockCount: 0, appSettingsOpenCount: 0 };
+  const counters = { keepScreenOnCount: 0, appSettingsOpenCount: 0 };
   const { onlineRequests, ...onlineServices } =
     createFakeOnlineServices(conditions);
 
@@ -92,9 +92,9 @@ export function createFakeDevice(
     appLifecycle: {
       isForeground,
       keepScreenOn() {
-        counters.screenLockCount++;
+        counters.keepScreenOnCount++;
         return () => {
-          counters.screenLockCount--;
+          counters.keepScreenOnCount--;
         };
       },
     },

@@ -5,7 +5,7 @@ export type DeviceName = 'watch' | 'phone';
 
 const MEMORY_PARTS = ['values', 'secrets', 'files'] as const;
 
-/** Raised by each clear, so that late writes of an uninstalled app are dropped. */
+/** Incremented by `clearBrowserMemory`, so that late writes of an uninstalled app are dropped. */
 const generations: Record<DeviceName, number> = { watch: 0, phone: 0 };
 
 function openStore(

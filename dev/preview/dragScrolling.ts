@@ -2,7 +2,7 @@ const TOUCH_SLOP_PX = 8;
 
 type Axis = 'x' | 'y';
 
-/** Returns null if an element on the way, such as a drag handle, claims the gesture. */
+/** Returns null if `target` or an ancestor, such as a drag handle, handles the gesture. */
 function findScrollView(target: Element | null, axis: Axis): Element | null {
   if (target === null || target.matches('.device-screen')) {
     return null;
@@ -18,25 +18,25 @@ function findScrollView(target: Element | null, axis: Axis): Element | null {
 }
 
 /** Handles `pointerdown`, so that a mouse drag scrolls a list or the strip as a finger does. */
-export function startDragScroll(start: PointerEvent): void {
-  if (start.pointerType !== 'mouse') {
+export function startDragScroll(startEvent: PointerEvent): void {
+  if (startEvent.pointerType !== 'mouse') {
     return;
   }
   const listeners = new AbortController();
   const options = { capture: true, signal: listeners.signal };
   let scrollView: Element | null | undefined;
-  let previous = start;
+  let previousEvent = startEvent;
 
   function scrollToPointer(event: PointerEvent): void {
-    const left = previous.clientX - event.clientX;
-    const top = previous.clientY - event.clientY;
+    const left = previousEvent.clientX - event.clientX;
+    const top = previousEvent.clientY - event.clientY;
     if (scrollView === undefined && Math.hypot(left, top) > TOUCH_SLOP_PX) {
       const axis = Math.abs(left) > Math.abs(top) ? 'x' : 'y';
-      scrollView = findScrollView(start.target as Element, axis);
+      scrollView = findScrollView(startEvent.target as Element, axis);
     }
     if (scrollView && event.buttons !== 0) {
       scrollView.scrollBy({ left, top });
-      previous = event;
+      previousEvent = event;
     }
   }
 

@@ -3,12 +3,12 @@ import type { PreviewOptions } from '../preview/previewOptions';
 
 export interface SceneContext {
   page: Page;
-  /** Writes a picture of the scene's device as `<name>.png`. */
+  /** Writes a screenshot of the scene's device as `<name>.png`. */
   captureScreen: (name: string) => Promise<void>;
 }
 
 /**
- * A walk through the preview, from a fresh install. Each file in scenes/ exports
+ * Preview actions that start from a fresh install. Each file in scenes/ exports
  * `scenes`. They run in every interface language, so they locate by test ID.
  */
 export interface Scene {

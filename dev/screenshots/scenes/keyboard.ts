@@ -17,7 +17,7 @@ function createTypingScene(
     device: 'watch',
     options,
     async run({ page, captureScreen }) {
-      // Stopped timers keep a multi-tap cycle open for the picture.
+      // Stopped timers keep a multi-tap cycle open for the screenshot.
       await pauseClock(page);
       for (const key of keys) {
         await getKey(page, key).click();

@@ -71,7 +71,7 @@ export const scenes: Scene[] = [
       await captureScreen('panel-emoji-people');
       await longPressElement(page.getByTestId('emoji-✋'));
       await captureScreen('panel-emoji-skin-tones');
-      // Keeps the field's text on screen for the picture.
+      // Keeps the field's text on screen for the screenshot.
       await pauseClock(page);
       await page.getByTestId('emoji-✋🏽').click();
       await captureScreen('panel-emoji-inserted');

@@ -12,7 +12,7 @@ import {
 import type { Scene } from '../scene';
 
 /** Overwrites one entry of the watch's memory, which the preview keeps in IndexedDB. */
-async function damageMemory(
+async function corruptMemoryEntry(
   page: Page,
   memoryPart: 'values' | 'files',
   entryKey: string,
@@ -114,8 +114,8 @@ export const scenes: Scene[] = [
     device: 'watch',
     options: { surface: 'app' },
     async run({ page, captureScreen }) {
-      await damageMemory(page, 'values', 'persist:aliases/entries');
-      await damageMemory(page, 'files', 'packs/en.pack');
+      await corruptMemoryEntry(page, 'values', 'persist:aliases/entries');
+      await corruptMemoryEntry(page, 'files', 'packs/en.pack');
       await page.reload();
       await getControl(page, 'English').waitFor();
       await captureScreen('app-home-notices');

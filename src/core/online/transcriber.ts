@@ -1,6 +1,6 @@
 import type { SpeechLanguageCode } from './speechLanguages';
 
-/** The remote half of a `SpeechRecognizer`. */
+/** Sends the recording of a `SpeechRecognizer` to the speech service. */
 export interface Transcriber {
   /**
    * `audio` is the result of `AudioRecorder.finishRecording`. Resolves with an

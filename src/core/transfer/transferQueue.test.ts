@@ -105,10 +105,10 @@ test("keeps the phone's screen on only while a job runs", async () => {
   const { phone } = await startPairedDevices();
 
   phone.companion.installPack('pl');
-  const runningLockCount = phone.counters.screenLockCount;
+  const runningCount = phone.counters.keepScreenOnCount;
   await flushLink();
 
-  expect([runningLockCount, phone.counters.screenLockCount]).toEqual([1, 0]);
+  expect([runningCount, phone.counters.keepScreenOnCount]).toEqual([1, 0]);
 });
 
 test('leaves no temporary file on either device', async () => {

@@ -59,11 +59,11 @@ test('offers a working new code after the expiry', async () => {
 
 test('keeps the screen on until the code expires', async () => {
   const { watch } = await renderPairingScreen();
-  const initialLockCount = watch.counters.screenLockCount;
+  const initialCount = watch.counters.keepScreenOnCount;
 
   await advanceTime(5 * 60_000);
 
-  expect([initialLockCount, watch.counters.screenLockCount]).toEqual([1, 0]);
+  expect([initialCount, watch.counters.keepScreenOnCount]).toEqual([1, 0]);
 });
 
 test('withdraws the code after five wrong attempts', async () => {

@@ -68,10 +68,10 @@ test.each([
 
 test('keeps the screen on until the phone disconnects', async () => {
   const { watch, phone } = await renderPackTransfer();
-  const connectedLockCount = watch.counters.screenLockCount;
+  const connectedCount = watch.counters.keepScreenOnCount;
 
   phone.isForeground.setValue(false);
   await advanceTime(1000);
 
-  expect([connectedLockCount, watch.counters.screenLockCount]).toEqual([1, 0]);
+  expect([connectedCount, watch.counters.keepScreenOnCount]).toEqual([1, 0]);
 });

@@ -12,7 +12,7 @@ export interface OpenPacks {
   damagedLanguageCodes: readonly LanguageCode[];
 }
 
-/** Returns a memoised function. A pack is read once, and released when its language changes. */
+/** Returns a memoised function. A pack is read again only if its `InstalledLanguage` object changes. */
 export function createPackOpener(
   fileStorage: FileStorage,
 ): (languages: readonly InstalledLanguage[]) => OpenPacks {

@@ -52,7 +52,8 @@ export function createPackLibrary(
   const { fileStorage } = services;
   const openPacks = createPackOpener(fileStorage);
   const installStatuses = createObservable<InstallStatuses>({});
-  // Installs share temporary paths, so each also cleans up after an interrupted one.
+  // Installs run one at a time, because they share temporary paths. Each thus also
+  // removes the temporary files of an interrupted install.
   const enqueueTask = createTaskQueue();
 
   function setStatus(

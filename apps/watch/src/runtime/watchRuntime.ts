@@ -18,7 +18,7 @@ export interface WatchRuntime extends WatchData {
   i18n: I18n;
   crownRouter: CrownRouter;
   endpointStore: EndpointStore;
-  /** The result of the last permission prompt, which ends the session that opened it. */
+  /** The result of the last permission prompt. It is kept here because the prompt unmounts the keyboard. */
   isMicrophoneBlocked: MutableObservable<boolean>;
 }
 
