@@ -18,7 +18,7 @@ import { createSwipeLattice } from './swipeLattice';
 const SWIPE_SEARCH_LIMITS: SearchLimits = {
   costMargin: 9,
   sequenceCount: 6,
-  maxStepCount: 500,
+  maxStepCount: 350,
 };
 
 const SHORT_SWIPE_SEARCH_LIMITS: SearchLimits = {

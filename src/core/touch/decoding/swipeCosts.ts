@@ -7,18 +7,23 @@ import {
 } from './keyCost';
 import type { PathPoint } from './swipePath';
 
-/** Prices a key that the finger passed faster than it passes most keys. */
+/** Prices a key that the finger passed faster than it passes most keys. The limit allows for an uneven pace. */
 const SPEED_EXCESS_WEIGHT = 4;
+const MAX_SPEED_COST = 5;
 
 /** The cost per key unit by which the path between two keys exceeds a straight line. */
-const DETOUR_WEIGHT = 14;
+const DETOUR_WEIGHT = 11;
 
 /** Prices a pause that is on no key of the word. The limit allows for hesitation. */
-const SLOWDOWN_WEIGHT = 6;
-const MAX_PAUSE_COST = 3;
+const SLOWDOWN_WEIGHT = 10;
+const MAX_PAUSE_COST = 4;
+
+/** Some users circle on a repeated key, so a segment whose ends are this close, in key units, has a cost limit. */
+const MAX_LOOP_GAP = 0.2;
+const MAX_LOOP_COST = 2.5;
 
 /** A costlier segment is not considered. */
-const MAX_SEGMENT_COST = 10;
+const MAX_SEGMENT_COST = 13;
 
 /** The costs of aligning keys with the points of one path, indexed by point. */
 export interface SwipeCosts {
@@ -37,30 +42,29 @@ function listKeyCosts(path: readonly PathPoint[], digit: number): number[] {
   return path.map(
     point =>
       computeKeyCost(point.target, keyCenter) +
-      SPEED_EXCESS_WEIGHT * point.speedExcess,
+      Math.min(MAX_SPEED_COST, SPEED_EXCESS_WEIGHT * point.speedExcess),
   );
 }
 
 function listSegmentCosts(path: readonly PathPoint[], start: number): number[] {
   const costs: number[] = [];
-  let pathLength = 0;
   let pauseCost = 0;
   for (let end = start + 1; end < path.length; end++) {
-    pathLength += computeDistance(path[end - 1], path[end]);
     // A pause within one point of either end belongs to that key.
     const pauseIndex = end - 2;
-    if (pauseIndex > start + 1) {
+    if (pauseIndex > start + 1 && path[pauseIndex].slowdown > 0) {
       pauseCost += Math.min(
         MAX_PAUSE_COST,
         SLOWDOWN_WEIGHT * path[pauseIndex].slowdown,
       );
     }
-    const detour = pathLength - computeDistance(path[start], path[end]);
+    const gap = computeDistance(path[start], path[end]);
+    const detour = path[end].pathLength - path[start].pathLength - gap;
     const cost = DETOUR_WEIGHT * detour + pauseCost;
     if (cost > MAX_SEGMENT_COST) {
       break;
     }
-    costs.push(cost);
+    costs.push(gap < MAX_LOOP_GAP ? Math.min(cost, MAX_LOOP_COST) : cost);
   }
   return costs;
 }

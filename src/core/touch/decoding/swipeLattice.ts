@@ -5,17 +5,14 @@ import { sortEdges, type LatticeEdge, type LatticeState } from './lattice';
 import { computeSwipeCosts, type SwipeCosts } from './swipeCosts';
 import { createSwipePath } from './swipePath';
 
-/** The cost of using a key again without moving. */
-const REPEAT_COST = 0.1;
-
-/** The cost of reading one point on a border as both of its keys. */
-const SHARED_POINT_COST = 0.5;
-
 /** A key or a segment that makes the best alignment this much costlier is left out. */
 const MAX_EDGE_COST = 9;
 
+/** The mean cost of a key that the finger aimed at. Without this refund, words with fewer keys would win. */
+const KEY_BONUS = 1;
+
 /** Refunded per path point. Every word gets the same total, but the search reaches long words sooner. */
-const PROGRESS_BONUS = 0.15;
+const PROGRESS_BONUS = 0.06;
 
 /** A path point at which the finger may have aimed at the key of `digit`. */
 interface Anchor extends LatticeState {
@@ -62,7 +59,7 @@ function listEdges(
 ): LatticeEdge[] {
   const { pointIndex } = anchor;
   const costs = segmentCosts[pointIndex];
-  const edges = [{ digit: anchor.digit, cost: REPEAT_COST, target: anchor }];
+  const edges = [{ digit: anchor.digit, cost: 0, target: anchor }];
   const firstIndex = findPartitionPoint(
     anchors.length,
     index => anchors[index].pointIndex < pointIndex,
@@ -73,15 +70,13 @@ function listEdges(
     if (pointCount > costs.length) {
       break;
     }
-    const segmentCost =
-      pointCount === 0 ? SHARED_POINT_COST : costs[pointCount - 1];
+    // One point on a border may stand for both of its keys.
+    const segmentCost = pointCount === 0 ? 0 : costs[pointCount - 1];
     const cost = segmentCost + target.cost - remainingCosts[pointIndex];
     if (target !== anchor && cost < MAX_EDGE_COST) {
-      edges.push({
-        digit: target.digit,
-        cost: cost - PROGRESS_BONUS * pointCount,
-        target,
-      });
+      const isNewKey = pointCount > 0 && target.digit !== anchor.digit;
+      const bonus = PROGRESS_BONUS * pointCount + (isNewKey ? KEY_BONUS : 0);
+      edges.push({ digit: target.digit, cost: cost - bonus, target });
     }
   }
   return sortEdges(edges);

@@ -1,14 +1,6 @@
 import type { GridPoint, SwipeSample } from '../touchDecoder';
-import { computeDistance, interpolatePoint } from '../touchSample';
-
-/** The spacing of path points, in key units. */
-const POINT_SPACING = 0.16;
-
-/** A resting finger moves less than this, in key units. */
-const JITTER_DISTANCE = 0.08;
-
-/** No word needs a longer path. The rest of a longer stroke is ignored. */
-const MAX_POINT_COUNT = 300;
+import { computeDistance } from '../touchSample';
+import { listSwipePoints, POINT_SPACING } from './swipePoints';
 
 /** Keeps the logarithm of a duration finite when samples share a timestamp. */
 const MIN_DURATION_MS = 4;
@@ -20,58 +12,23 @@ const WINDOW_RADIUS = 3;
 const SLOWDOWN_NOISE = 0.2;
 
 /** This quantile of the points' durations represents the stroke's speed at a key. */
-const KEY_DURATION_QUANTILE = 0.9;
+const KEY_DURATION_QUANTILE = 0.85;
 
 /** With this slowdown the finger has reached its key, and has cut no corner. */
 const FULL_STOP_SLOWDOWN = 0.5;
 
 /** A corner taken at speed falls short of its key by this fraction of its depth within `WINDOW_RADIUS` points. */
-const CORNER_CUT_FRACTION = 0.5;
+const CORNER_CUT_FRACTION = 0.65;
 
 export interface PathPoint extends GridPoint {
+  /** The distance from the start along the path, in key units. */
+  pathLength: number;
   /** The position that the finger aimed at, if it aimed at a key here. */
   target: GridPoint;
   /** How much slower the finger was here than around here, as a log ratio. 0 except at a speed minimum. */
   slowdown: number;
-  /** How much faster the finger was here than it typically is at a key, as a log ratio. */
+  /** How much faster the finger was here than it typically is at a key, as a log ratio. 0 at the ends, which are keys at any speed. */
   speedExcess: number;
-}
-
-/**
- * Spaces points evenly, which removes the sample rate and the jitter of a
- * resting finger. The tip of a reversal is kept, since it marks a key.
- */
-function resample(samples: readonly SwipeSample[]): SwipeSample[] {
-  let point = samples[0];
-  const points = [point];
-  for (
-    let index = 1;
-    index < samples.length && points.length < MAX_POINT_COUNT;
-    index++
-  ) {
-    const to = samples[index];
-    let from = samples[index - 1];
-    const isReversal =
-      computeDistance(point, from) >
-      Math.max(JITTER_DISTANCE, computeDistance(point, to));
-    if (isReversal) {
-      point = from;
-      points.push(point);
-    }
-    while (
-      computeDistance(point, to) > POINT_SPACING &&
-      points.length < MAX_POINT_COUNT
-    ) {
-      const fromDistance = computeDistance(point, from);
-      const fraction =
-        (POINT_SPACING - fromDistance) /
-        (computeDistance(point, to) - fromDistance);
-      point = interpolatePoint(from, to, fraction);
-      points.push(point);
-      from = point;
-    }
-  }
-  return [...points, samples[samples.length - 1]];
 }
 
 /** Returns the logarithm of the time per key unit around each point. */
@@ -122,19 +79,28 @@ function estimateTarget(
 
 /** Uses only ratios of speeds, so a fast and a slow stroke give the same path. `samples` is not empty. */
 export function createSwipePath(samples: readonly SwipeSample[]): PathPoint[] {
-  const points = resample(samples);
+  const points = listSwipePoints(samples);
   const logDurations = measureLogDurations(points);
   const keyLogDuration =
     Float64Array.from(logDurations).sort()[
       Math.floor(KEY_DURATION_QUANTILE * (points.length - 1))
     ];
-  return points.map(({ x, y }, index) => {
+  let pathLength = 0;
+  return points.map((point, index) => {
+    pathLength += computeDistance(points[index - 1] ?? point, point);
     const slowdown = measureSlowdown(logDurations, index);
     const target = estimateTarget(points, index, slowdown);
-    const speedExcess = Math.max(
-      0,
-      keyLogDuration - logDurations[index] - SLOWDOWN_NOISE,
-    );
-    return { x, y, target, slowdown, speedExcess };
+    const isEndpoint = index === 0 || index === points.length - 1;
+    const speedExcess = isEndpoint
+      ? 0
+      : Math.max(0, keyLogDuration - logDurations[index] - SLOWDOWN_NOISE);
+    return {
+      x: point.x,
+      y: point.y,
+      pathLength,
+      target,
+      slowdown,
+      speedExcess,
+    };
   });
 }
