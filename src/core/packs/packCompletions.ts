@@ -1,7 +1,7 @@
 import { findPartitionPoint } from './binarySearch';
 import type { LanguagePack } from './languagePack';
 import { WORDS_PER_BLOCK } from './packFormat';
-import { findExactWordsEnd, type PackNode } from './packTrie';
+import { findExactWordsEnd, isIndexedNode, type PackNode } from './packTrie';
 import { getSuffixOffset, readDigitKey } from './packWords';
 
 const CHARACTER_AFTER_DIGITS = ':';
@@ -54,7 +54,7 @@ export function iterateCompletions(
   node: PackNode,
 ): WordIterator {
   const { wordFrequencies, completions, nodeCompletionStarts } = pack.sections;
-  if (node.nodeIndex === null) {
+  if (!isIndexedNode(node)) {
     const start = findExactWordsEnd(pack, node);
     return iterateByFrequency(wordFrequencies, start, node.end);
   }
@@ -114,8 +114,8 @@ export function iterateMarkedWords(
   const symbolIndex = Math.max(0, digits.search(/[01]/) - 1);
   return iterateWords(
     pack,
-    node.nodeIndex === null
-      ? scanMarkedWords(pack, node, symbolIndex)
-      : searchMarkedWords(pack, digits),
+    isIndexedNode(node)
+      ? searchMarkedWords(pack, digits)
+      : scanMarkedWords(pack, node, symbolIndex),
   );
 }

@@ -7,36 +7,45 @@ export interface PackNode {
   readonly start: number;
   readonly end: number;
   readonly depth: number;
-  /** The highest frequency byte of those words. */
-  readonly bestFrequency: number;
-  /** The position in the prefix index. Null if the node is small enough to scan. */
-  readonly nodeIndex: number | null;
+  /** The position in the prefix index, or -1 for a node that a scan found. */
+  readonly nodeIndex: number;
 }
 
-function createStoredNode(
-  start: number,
-  end: number,
-  depth: number,
-  bestFrequency: number,
-  storedIndex: number,
-): PackNode {
-  const nodeIndex = end - start > MAX_SCANNED_WORD_COUNT ? storedIndex : null;
-  return { start, end, depth, bestFrequency, nodeIndex };
+/** True if the prefix index has the node's children and completions. Any other node is scanned. */
+export function isIndexedNode({ start, end }: PackNode): boolean {
+  return end - start > MAX_SCANNED_WORD_COUNT;
 }
 
 export function getRootNode(pack: LanguagePack): PackNode {
-  return createStoredNode(0, pack.wordCount, 0, MAX_BYTE, 0);
+  return { start: 0, end: pack.wordCount, depth: 0, nodeIndex: 0 };
+}
+
+/** Returns the highest frequency byte of the node's words, or for the root an upper bound. */
+export function getBestFrequency(
+  { sections }: LanguagePack,
+  { start, end, depth, nodeIndex }: PackNode,
+): number {
+  if (nodeIndex !== -1) {
+    return depth === 0 ? MAX_BYTE : sections.nodeFrequencies[nodeIndex];
+  }
+  const { wordFrequencies } = sections;
+  let bestFrequency = 0;
+  for (let index = start; index < end; index++) {
+    if (wordFrequencies[index] > bestFrequency) {
+      bestFrequency = wordFrequencies[index];
+    }
+  }
+  return bestFrequency;
 }
 
 function readChildNode(
   { sections }: LanguagePack,
   parent: PackNode,
-  parentIndex: number,
   digit: number,
 ): PackNode | null {
   const { nodeDigits, nodeChildStarts, nodeWordStarts } = sections;
-  const index = nodeDigits.indexOf(digit, nodeChildStarts[parentIndex]);
-  const lastIndex = nodeChildStarts[parentIndex + 1] - 1;
+  const index = nodeDigits.indexOf(digit, nodeChildStarts[parent.nodeIndex]);
+  const lastIndex = nodeChildStarts[parent.nodeIndex + 1] - 1;
   if (index === -1 || index > lastIndex) {
     return null;
   }
@@ -46,8 +55,7 @@ function readChildNode(
   if (!(parent.start <= start && start < end && end <= parent.end)) {
     return null;
   }
-  const bestFrequency = sections.nodeFrequencies[index];
-  return createStoredNode(start, end, parent.depth + 1, bestFrequency, index);
+  return { start, end, depth: parent.depth + 1, nodeIndex: index };
 }
 
 function scanForChildNode(
@@ -55,33 +63,27 @@ function scanForChildNode(
   { start: parentStart, end: parentEnd, depth }: PackNode,
   digit: number,
 ): PackNode | null {
-  const { sharedLengths, suffixLengths, suffixSymbols, wordFrequencies } =
-    pack.sections;
+  const { sharedLengths, suffixLengths, suffixSymbols } = pack.sections;
   const { letterDigits } = pack.alphabet;
   let offset = getSuffixOffset(pack, parentStart);
-  let start = parentStart;
+  let start = -1;
   let end = parentStart;
-  let wordDigit = 0;
-  let bestFrequency = 0;
   for (; end < parentEnd; end++) {
     const position = depth - sharedLengths[end];
     const suffixLength = suffixLengths[end];
     // A word that shares the symbol at `depth` has the previous word's digit.
     if (position >= 0 && position < suffixLength) {
-      wordDigit = letterDigits[suffixSymbols[offset + position]];
-    }
-    if (wordDigit < digit) {
-      start = end + 1;
-    } else if (wordDigit > digit) {
-      break;
-    } else if (wordFrequencies[end] > bestFrequency) {
-      bestFrequency = wordFrequencies[end];
+      const wordDigit = letterDigits[suffixSymbols[offset + position]];
+      if (wordDigit > digit) {
+        break;
+      }
+      if (wordDigit === digit && start === -1) {
+        start = end;
+      }
     }
     offset += suffixLength;
   }
-  return start < end
-    ? { start, end, depth: depth + 1, bestFrequency, nodeIndex: null }
-    : null;
+  return start === -1 ? null : { start, end, depth: depth + 1, nodeIndex: -1 };
 }
 
 /** `digit` is from 2 to 9. */
@@ -90,9 +92,9 @@ export function findChildNode(
   parent: PackNode,
   digit: number,
 ): PackNode | null {
-  return parent.nodeIndex === null
-    ? scanForChildNode(pack, parent, digit)
-    : readChildNode(pack, parent, parent.nodeIndex, digit);
+  return isIndexedNode(parent)
+    ? readChildNode(pack, parent, digit)
+    : scanForChildNode(pack, parent, digit);
 }
 
 export function findPrefixNode(

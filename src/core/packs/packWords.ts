@@ -29,10 +29,12 @@ function joinSymbols(
   let result = '';
   for (let index = wordIndex; ; index--) {
     const sharedLength = sharedLengths[index];
-    while (missingLength > sharedLength) {
-      missingLength--;
-      const symbol = suffixSymbols[offset + missingLength - sharedLength];
-      result = symbolStrings[symbol] + result;
+    if (missingLength > sharedLength) {
+      let position = offset + missingLength - sharedLength;
+      while (position > offset) {
+        result = symbolStrings[suffixSymbols[--position]] + result;
+      }
+      missingLength = sharedLength;
     }
     if (missingLength === 0 || index <= blockStart) {
       return result;

@@ -40,8 +40,10 @@ function findKnownWord(
 }
 
 /** Does no work until a query, so a new predictor can follow every dictionary change. */
-export function createPredictor(sources: PredictionSources): Predictor {
-  const getModel = createModelCache(sources);
+export function createPredictor(
+  sources: PredictionSources,
+  getModel = createModelCache(sources),
+): Predictor {
   return {
     findCandidates: digits => findMatches(sources, digits),
     predictNextWords: context => predictNextWords(getModel(context)),

@@ -1,6 +1,3 @@
-import { memoizeByIdentity } from '../common/memoizeByIdentity';
-import type { LanguagePack } from '../packs/languagePack';
-import { getOffensiveTexts } from './offensiveWords';
 import type { PredictionSources } from './predictionSources';
 import {
   computeScore,
@@ -15,24 +12,6 @@ const AFFIXED_ZIPF_FACTOR = 0.35;
 
 /** Keeps affixes on the same keys, such as l' and j', in the language's order. */
 const AFFIX_ORDER_ZIPF_STEP = 0.01;
-
-const getSinglePackList = memoizeByIdentity((pack: LanguagePack) => [pack]);
-
-/** Leaves one language, with Personal and the aliases. */
-export function restrictToPack(
-  { dictionary }: PredictionSources,
-  pack: LanguagePack,
-): PredictionSources {
-  return { packs: getSinglePackList(pack), dictionary };
-}
-
-/** A stem that was found through `restrictToPack` lacks the flags of the other languages. */
-export function isOffensiveStem(
-  { packs }: PredictionSources,
-  stem: Match,
-): boolean {
-  return stem.isOffensive || getOffensiveTexts(packs).has(stem.text);
-}
 
 export function estimateAffixedZipf(word: Match, affixIndex: number): number {
   return (

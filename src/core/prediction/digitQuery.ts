@@ -1,6 +1,6 @@
 import { computeUserDigitKey } from '../dictionary/userDictionary';
 import { PUNCTUATION_DIGIT, toLetterKey } from '../languages/digitKey';
-import { isLanguageCode } from '../languages/languageCodes';
+import { isLanguageCode, type LanguageCode } from '../languages/languageCodes';
 import { getLanguage } from '../languages/languages';
 import type { PredictionSources } from './predictionSources';
 import type { Candidate } from './predictor';
@@ -9,22 +9,31 @@ export interface DigitQuery {
   digits: string;
   letterKey: string;
   hasMarks: boolean;
+  /** Restricts the search to this language and Personal. */
+  language: LanguageCode | null;
 }
 
 export function isLetterDigit(digit: string): boolean {
   return digit !== '0' && digit !== PUNCTUATION_DIGIT;
 }
 
-export function createDigitQuery(digits: string): DigitQuery {
+export function containsMark(digits: string): boolean {
+  return digits.includes(PUNCTUATION_DIGIT) || digits.includes('0');
+}
+
+export function createDigitQuery(
+  digits: string,
+  language: LanguageCode | null = null,
+): DigitQuery {
   const letterKey = toLetterKey(digits);
-  return { digits, letterKey, hasMarks: letterKey !== digits };
+  return { digits, letterKey, hasMarks: letterKey !== digits, language };
 }
 
 /**
  * Tests whether `digitKey` has a mark wherever `digits` has one. Its letter key
  * must start with that of `digits`.
  */
-export function includesMarks(digitKey: string, digits: string): boolean {
+export function hasMarksAt(digitKey: string, digits: string): boolean {
   let matchedLength = 0;
   for (const digit of digitKey) {
     if (digit === digits[matchedLength]) {
@@ -36,15 +45,13 @@ export function includesMarks(digitKey: string, digits: string): boolean {
   return matchedLength === digits.length;
 }
 
-/** Applies `includesMarks` to a candidate of the query's letter key. */
+/** Applies `hasMarksAt` to a candidate of the query's letter key. */
 export function hasTypedMarks(
   { dictionary }: PredictionSources,
   { text }: Candidate,
   { digits, hasMarks }: DigitQuery,
 ): boolean {
-  return (
-    !hasMarks || includesMarks(computeUserDigitKey(dictionary, text), digits)
-  );
+  return !hasMarks || hasMarksAt(computeUserDigitKey(dictionary, text), digits);
 }
 
 /** An elision such as "c'" is no word by itself, so without key 1 it is only a completion. */

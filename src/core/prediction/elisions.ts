@@ -1,17 +1,9 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
-import {
-  computeDigitKey,
-  PUNCTUATION_DIGIT,
-  toLetterKey,
-} from '../languages/digitKey';
+import { computeDigitKey, toLetterKey } from '../languages/digitKey';
+import type { LanguageCode } from '../languages/languageCodes';
 import { getLanguage } from '../languages/languages';
 import type { LanguagePack } from '../packs/languagePack';
-import {
-  createDerivedMatch,
-  estimateAffixedZipf,
-  isOffensiveStem,
-  restrictToPack,
-} from './derivedMatch';
+import { createDerivedMatch, estimateAffixedZipf } from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
 import type { Match } from './ranking';
 import { findExactMatches, findStoredMatches } from './storedMatches';
@@ -23,17 +15,17 @@ interface ElisionGroup {
   texts: string[];
   digitKey: string;
   letterKey: string;
-  pack: LanguagePack;
+  language: LanguageCode;
 }
 
-function groupElisions(pack: LanguagePack): ElisionGroup[] {
-  const { elisions } = getLanguage(pack.languageCode);
+function groupElisions({ languageCode }: LanguagePack): ElisionGroup[] {
+  const { elisions } = getLanguage(languageCode);
   const digitKeys = new Set(elisions.map(text => computeDigitKey(text)));
   return [...digitKeys].map(digitKey => ({
     texts: elisions.filter(text => computeDigitKey(text) === digitKey),
     digitKey,
     letterKey: toLetterKey(digitKey),
-    pack,
+    language: languageCode,
   }));
 }
 
@@ -43,21 +35,19 @@ const listElisionGroups = memoizeByIdentity((packs: readonly LanguagePack[]) =>
 
 function combineWithWords(
   sources: PredictionSources,
-  { texts, pack }: ElisionGroup,
+  { texts, language }: ElisionGroup,
   words: readonly Match[],
 ): Match[] {
   return words
-    .filter(
-      word => word.source !== 'alias' && VOWEL_SOUND_PATTERN.test(word.text),
-    )
+    .filter(word => VOWEL_SOUND_PATTERN.test(word.text))
     .flatMap(word =>
       texts.map((text, index) =>
         createDerivedMatch(sources, {
           text: text + word.text,
-          source: pack.languageCode,
+          source: language,
           isExactMatch: word.isExactMatch,
           zipf: estimateAffixedZipf(word, index),
-          isOffensive: isOffensiveStem(sources, word),
+          isOffensive: word.isOffensive,
         }),
       ),
     );
@@ -68,7 +58,7 @@ function findElidedMatches(
   sources: PredictionSources,
   digits: string,
   typedKey: 'digitKey' | 'letterKey',
-  findWords: (sources: PredictionSources, digits: string) => Match[],
+  findWords: typeof findExactMatches,
 ): Match[] {
   return listElisionGroups(sources.packs)
     .filter(
@@ -76,7 +66,7 @@ function findElidedMatches(
     )
     .flatMap(group => {
       const wordDigits = digits.slice(group[typedKey].length);
-      const words = findWords(restrictToPack(sources, group.pack), wordDigits);
+      const words = findWords(sources, wordDigits, group.language);
       return combineWithWords(sources, group, words);
     });
 }
@@ -86,9 +76,7 @@ export function findTypedElisions(
   sources: PredictionSources,
   digits: string,
 ): Match[] {
-  return digits.includes(PUNCTUATION_DIGIT)
-    ? findElidedMatches(sources, digits, 'digitKey', findStoredMatches)
-    : [];
+  return findElidedMatches(sources, digits, 'digitKey', findStoredMatches);
 }
 
 /** Combines an elision typed without key 1 and the exact matches of the remaining digits. */

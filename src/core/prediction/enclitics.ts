@@ -2,12 +2,7 @@ import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { computeDigitKey, PUNCTUATION_DIGIT } from '../languages/digitKey';
 import { getLanguage } from '../languages/languages';
 import type { LanguagePack } from '../packs/languagePack';
-import {
-  createDerivedMatch,
-  estimateAffixedZipf,
-  isOffensiveStem,
-  restrictToPack,
-} from './derivedMatch';
+import { createDerivedMatch, estimateAffixedZipf } from './derivedMatch';
 import type { PredictionSources } from './predictionSources';
 import type { Match } from './ranking';
 import { findExactMatches } from './storedMatches';
@@ -37,10 +32,11 @@ function splitAtMark(
     return [];
   }
   return findExactMatches(
-    restrictToPack(sources, pack),
+    sources,
     digits.slice(0, markIndex),
+    pack.languageCode,
   )
-    .filter(stem => stem.source !== 'alias' && !stem.text.includes("'"))
+    .filter(stem => !stem.text.includes("'"))
     .slice(0, STEMS_PER_KEY)
     .flatMap(stem =>
       enclitics.map((enclitic, index) =>
@@ -49,7 +45,7 @@ function splitAtMark(
           source: pack.languageCode,
           isExactMatch: enclitic.digitKey === endingDigits,
           zipf: estimateAffixedZipf(stem, index),
-          isOffensive: isOffensiveStem(sources, stem),
+          isOffensive: stem.isOffensive,
         }),
       ),
     );

@@ -1,3 +1,4 @@
+import type { LanguageCode } from '../languages/languageCodes';
 import { findPrefixNode } from '../packs/packTrie';
 import {
   createDigitQuery,
@@ -20,11 +21,17 @@ import {
   insertMatch,
   type Match,
 } from './ranking';
-import { listExactUserMatches, listUserCompletions } from './userMatches';
+import { rankUserMatches } from './userMatches';
+import { listGroupWords, listLongerWords } from './userPrefixes';
+import type { IndexedWord } from './wordTableIndex';
 
-interface Lookup {
+/** A look-up in the packs and the user dictionary, before its completions. */
+export interface Lookup {
+  sources: PredictionSources;
   query: DigitQuery;
   prefixes: readonly PackPrefix[];
+  groupWords: readonly IndexedWord[];
+  /** In ranking order. */
   exactMatches: Match[];
   /** Elisions that have the query's letter key, but are only completions. */
   untypedElisions: readonly Match[];
@@ -34,11 +41,13 @@ interface Lookup {
 
 function findPackPrefixes(
   { packs }: PredictionSources,
-  { letterKey }: DigitQuery,
+  { letterKey, language }: DigitQuery,
 ): PackPrefix[] {
   const prefixes: PackPrefix[] = [];
   listEnabledPacks(packs).forEach(enabledPack => {
-    const node = findPrefixNode(enabledPack.pack, letterKey);
+    const { pack } = enabledPack;
+    const isSearched = language === null || language === pack.languageCode;
+    const node = isSearched && findPrefixNode(pack, letterKey);
     if (node) {
       prefixes.push({ enabledPack, node });
     }
@@ -56,15 +65,20 @@ function createQueryFilter(
     : isOffered;
 }
 
-function startLookup(sources: PredictionSources, digits: string): Lookup {
-  const query = createDigitQuery(digits);
+export function startLookup(
+  sources: PredictionSources,
+  query: DigitQuery,
+): Lookup {
   const prefixes = findPackPrefixes(sources, query);
-  const keyMatches = listExactUserMatches(sources, query)
-    .concat(
-      ...prefixes.map(({ enabledPack, node }) =>
-        readExactMatches(enabledPack, node),
-      ),
-    )
+  const groupWords = listGroupWords(sources, query);
+  const keyWords = groupWords.filter(
+    entry => entry.letterKey === query.letterKey,
+  );
+  const packMatches = prefixes.map(({ enabledPack, node }) =>
+    readExactMatches(enabledPack, node),
+  );
+  const keyMatches = rankUserMatches(sources, keyWords, true)
+    .concat(...packMatches)
     .sort(compareMatches);
 
   const isAccepted = createQueryFilter(sources, query);
@@ -77,31 +91,50 @@ function startLookup(sources: PredictionSources, digits: string): Lookup {
       exactMatches.push(match);
     }
   });
-  return { query, prefixes, exactMatches, untypedElisions, isAccepted };
+  return {
+    sources,
+    query,
+    prefixes,
+    groupWords,
+    exactMatches,
+    untypedElisions,
+    isAccepted,
+  };
 }
 
-/** Ranks the words of the packs and of the user dictionary whose whole key is `digits`. */
-export function findExactMatches(
-  sources: PredictionSources,
-  digits: string,
-): Match[] {
-  return startLookup(sources, digits).exactMatches;
-}
-
-/** Like `findExactMatches`, followed by completions up to `CANDIDATE_COUNT`. */
-export function findStoredMatches(
-  sources: PredictionSources,
-  digits: string,
-): Match[] {
-  const { query, prefixes, exactMatches, untypedElisions, isAccepted } =
-    startLookup(sources, digits);
+/** Returns the exact matches, then completions up to `CANDIDATE_COUNT`. Call it once per `lookup`. */
+export function finishLookup(lookup: Lookup): Match[] {
+  const { sources, query, exactMatches } = lookup;
   const count = CANDIDATE_COUNT - exactMatches.length;
   if (count <= 0) {
     return exactMatches;
   }
-  const otherCompletions = listUserCompletions(sources, query, count);
-  untypedElisions.forEach(match => insertMatch(otherCompletions, match));
-  const cursors = prefixes.map(prefix => createPackCursor(prefix, query));
-  cursors.unshift(createListCursor(otherCompletions));
-  return exactMatches.concat(mergeCompletions(cursors, count, isAccepted));
+  const longerWords = listLongerWords(sources, query, lookup.groupWords, count);
+  const completions = rankUserMatches(sources, longerWords, false);
+  lookup.untypedElisions.forEach(match => insertMatch(completions, match));
+  const cursors = lookup.prefixes.map(prefix =>
+    createPackCursor(prefix, query),
+  );
+  cursors.unshift(createListCursor(completions));
+  return exactMatches.concat(
+    mergeCompletions(cursors, count, lookup.isAccepted),
+  );
+}
+
+/** Ranks the words whose whole key is `digits`. */
+export function findExactMatches(
+  sources: PredictionSources,
+  digits: string,
+  language?: LanguageCode,
+): Match[] {
+  return startLookup(sources, createDigitQuery(digits, language)).exactMatches;
+}
+
+/** Like `findExactMatches`, followed by completions. */
+export function findStoredMatches(
+  sources: PredictionSources,
+  digits: string,
+  language?: LanguageCode,
+): Match[] {
+  return finishLookup(startLookup(sources, createDigitQuery(digits, language)));
 }

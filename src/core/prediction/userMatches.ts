@@ -1,35 +1,20 @@
-import { concatLists } from '../common/concatLists';
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { findAlias } from '../dictionary/aliases';
-import type { Bucket } from '../dictionary/groupedTable';
-import {
-  getWordGroup,
-  WORD_GROUP_KEY_LENGTH,
-  type Word,
-  type WordTable,
-} from '../dictionary/wordTable';
+import type { Word } from '../dictionary/wordTable';
 import { toLetterKey } from '../languages/digitKey';
 import type { LanguagePack } from '../packs/languagePack';
 import { findWordIndex } from '../packs/packTrie';
 import { getWordZipf } from '../packs/packWords';
-import { includesMarks, type DigitQuery } from './digitQuery';
 import { containsOffensiveWord, getOffensiveTexts } from './offensiveWords';
 import type { PredictionSources } from './predictionSources';
 import {
-  CANDIDATE_COUNT,
   compareMatches,
   computeScore,
   getSourceWeights,
   ZIPF_LIMIT,
   type Match,
 } from './ranking';
-import { selectTopWords } from './selectTopWords';
-import {
-  indexGroup,
-  listPrefixBuckets,
-  listWordTables,
-  type IndexedWord,
-} from './wordTableIndex';
+import type { IndexedWord } from './wordTableIndex';
 
 /** Gives a base frequency of 0.5. */
 const ALIAS_TRIGGER_ZIPF = 4;
@@ -75,31 +60,9 @@ function createCompletion(packs: readonly LanguagePack[], word: Word): Match {
   };
 }
 
-function indexBucket(
-  packs: readonly LanguagePack[],
-  bucket: Bucket<Word>,
-): IndexedWord[] {
-  return concatLists(
-    Object.values(bucket).map(group => indexGroup(packs, group)),
-  );
-}
-
-const getScoringCache = memoizeByIdentity((packs: readonly LanguagePack[]) => ({
-  getCompletion: memoizeByIdentity((word: Word) =>
-    createCompletion(packs, word),
-  ),
-  listTopWords: memoizeByIdentity((bucket: Bucket<Word>) =>
-    selectTopWords(indexBucket(packs, bucket), CANDIDATE_COUNT),
-  ),
-  listMarkedWords: memoizeByIdentity((bucket: Bucket<Word>) =>
-    indexGroup(
-      packs,
-      concatLists(Object.values(bucket)).filter(
-        ({ digitKey }) => digitKey.includes('0') || digitKey.includes('1'),
-      ),
-    ),
-  ),
-}));
+const getCompletionCache = memoizeByIdentity((packs: readonly LanguagePack[]) =>
+  memoizeByIdentity((word: Word) => createCompletion(packs, word)),
+);
 
 /** False for a word of a disabled language, and for the usage count of a deleted alias. */
 export function isWordAvailable(
@@ -116,11 +79,11 @@ export function getUserMatch(
   word: Word,
   isExactMatch: boolean,
 ): Match {
-  const match = getScoringCache(packs).getCompletion(word);
+  const match = getCompletionCache(packs)(word);
   return isExactMatch ? { ...match, isExactMatch } : match;
 }
 
-function rankUserMatches(
+export function rankUserMatches(
   sources: PredictionSources,
   entries: readonly IndexedWord[],
   isExactMatch: boolean,
@@ -129,52 +92,4 @@ function rankUserMatches(
     .filter(({ word }) => isWordAvailable(sources, word))
     .map(({ word }) => getUserMatch(sources, word, isExactMatch))
     .sort(compareMatches);
-}
-
-/** Ranks the added words, learned words and alias triggers of the query's letter key. */
-export function listExactUserMatches(
-  sources: PredictionSources,
-  { letterKey }: DigitQuery,
-): Match[] {
-  const entryLists = listWordTables(sources.dictionary).map(table =>
-    indexGroup(sources.packs, getWordGroup(table, letterKey)).filter(
-      entry => entry.letterKey === letterKey,
-    ),
-  );
-  return rankUserMatches(sources, concatLists(entryLists), true);
-}
-
-function listPrefixWords(
-  packs: readonly LanguagePack[],
-  table: WordTable,
-  { letterKey, hasMarks }: DigitQuery,
-): IndexedWord[] {
-  if (letterKey.length >= WORD_GROUP_KEY_LENGTH) {
-    return indexGroup(packs, getWordGroup(table, letterKey)).filter(entry =>
-      entry.letterKey.startsWith(letterKey),
-    );
-  }
-  const { listMarkedWords, listTopWords } = getScoringCache(packs);
-  return concatLists(
-    listPrefixBuckets(table, letterKey).map(
-      hasMarks ? listMarkedWords : listTopWords,
-    ),
-  );
-}
-
-/** Ranks at least the best `count` of the user's words that are longer than the query. */
-export function listUserCompletions(
-  sources: PredictionSources,
-  query: DigitQuery,
-  count: number,
-): Match[] {
-  const entryLists = listWordTables(sources.dictionary).map(table => {
-    const completions = listPrefixWords(sources.packs, table, query).filter(
-      ({ letterKey, word }) =>
-        letterKey !== query.letterKey &&
-        (!query.hasMarks || includesMarks(word.digitKey, query.digits)),
-    );
-    return selectTopWords(completions, count);
-  });
-  return rankUserMatches(sources, concatLists(entryLists), false);
 }

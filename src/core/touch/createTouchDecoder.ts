@@ -6,8 +6,10 @@ import { createTapSearch } from './decoding/tapSearch';
 import type { TouchDecoder } from './touchDecoder';
 
 /** Does no work until a query, so a new decoder can follow every dictionary change. */
-export function createTouchDecoder(sources: PredictionSources): TouchDecoder {
-  const getModel = createModelCache(sources);
+export function createTouchDecoder(
+  sources: PredictionSources,
+  getModel = createModelCache(sources),
+): TouchDecoder {
   const searchTaps = createTapSearch();
   return {
     decodeTaps: (taps, context) =>

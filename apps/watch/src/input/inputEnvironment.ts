@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Observable } from '../../../../src/core/common/observable';
 import type { InputEnvironment } from '../../../../src/core/input/reducer/inputState';
 import { createPredictor } from '../../../../src/core/prediction/createPredictor';
+import { createModelCache } from '../../../../src/core/prediction/model/languageModel';
 import { createTouchDecoder } from '../../../../src/core/touch/createTouchDecoder';
 import type { PackLibrary } from '../packs/packLibrary';
 import {
@@ -24,14 +25,19 @@ export function observeInputEnvironment(
       selectUserDictionary,
       () => packSource.getOpenPacks().packs,
     ],
-    (preferences, languageCodes, dictionary, packs): InputEnvironment => ({
-      preferences,
-      languageCodes,
-      hasPacks: packs.length > 0,
-      dictionary,
-      predictor: createPredictor({ packs, dictionary }),
-      touchDecoder: createTouchDecoder({ packs, dictionary }),
-    }),
+    (preferences, languageCodes, dictionary, packs): InputEnvironment => {
+      const sources = { packs, dictionary };
+      // The model that predicts the next word also decodes its touches.
+      const getModel = createModelCache(sources);
+      return {
+        preferences,
+        languageCodes,
+        hasPacks: packs.length > 0,
+        dictionary,
+        predictor: createPredictor(sources, getModel),
+        touchDecoder: createTouchDecoder(sources, getModel),
+      };
+    },
     // The default weak maps would keep each old environment and its caches alive through a minor collection.
     { memoize: lruMemoize, argsMemoize: lruMemoize },
   );

@@ -15,6 +15,7 @@ import { STEPS_PER_DECADE } from '../../packs/packFormat';
 import {
   findChildNode,
   findWordIndex,
+  getBestFrequency,
   getRootNode,
   type PackNode,
 } from '../../packs/packTrie';
@@ -92,8 +93,9 @@ class PackLexiconNode extends LexiconNode {
     private readonly node: PackNode,
   ) {
     super();
+    const bestFrequency = getBestFrequency(context.enabledPack.pack, node);
     this.bestProbability =
-      context.share * zipfToProbability(node.bestFrequency / STEPS_PER_DECADE);
+      context.share * zipfToProbability(bestFrequency / STEPS_PER_DECADE);
   }
 
   protected createChild(digit: number): LexiconNode | null {

@@ -1,6 +1,6 @@
 import { removeDuplicateTexts } from '../../common/removeDuplicateTexts';
 import { PUNCTUATION_DIGIT, toLetterKey } from '../../languages/digitKey';
-import { findMatches } from '../../prediction/findMatches';
+import { findMatches, findMatchesLazily } from '../../prediction/findMatches';
 import { chooseHighlight } from '../../prediction/highlight';
 import type { LanguageModel } from '../../prediction/model/languageModel';
 import {
@@ -107,10 +107,12 @@ export function decodeTaps(
   searchTaps: TapSearch,
 ): DecodedWord {
   const literalDigits = getLiteralDigits(taps);
-  const literalMatches = findMatches(model.sources, literalDigits);
+  const literal = findMatchesLazily(model.sources, literalDigits);
   const interpretations = searchTaps(model, taps)
     .map(interpretSequence)
-    .concat(interpretLiterally(model.lexicon, literalDigits, literalMatches[0]))
+    .concat(
+      interpretLiterally(model.lexicon, literalDigits, literal.firstMatch),
+    )
     .sort((first, second) => second.likelihood - first.likelihood);
 
   const bestDigits = interpretations[0].digits;
@@ -123,7 +125,7 @@ export function decodeTaps(
   const [digits, candidates] =
     corrections.length > 0
       ? [bestDigits, corrections]
-      : [literalDigits, literalMatches];
+      : [literalDigits, literal.listMatches()];
   const highlightedIndex = chooseHighlight(model, candidates);
 
   const runnerUp = interpretations.find(
@@ -132,6 +134,6 @@ export function decodeTaps(
   return insertAlternatives({ digits, candidates, highlightedIndex }, [
     taps.length === 1 ? decodeShortSwipe(model, taps[0]) : undefined,
     runnerUp && sumEstimates(runnerUp.words)[0].match,
-    digits === literalDigits ? undefined : literalMatches[0],
+    digits === literalDigits ? undefined : literal.firstMatch,
   ]);
 }
