@@ -13,7 +13,7 @@ import {
   pauseClock,
   tapElement,
 } from './support/pointer';
-import { openPreview } from './support/preview';
+import { openPreview, reloadPreview } from './support/preview';
 
 for (const screen of WATCH_SCREEN_NAMES) {
   test(`types and sends a message on ${screen}`, async ({ page }) => {
@@ -82,7 +82,7 @@ test('a word added from the keyboard survives a reload', async ({ page }) => {
   await watch.getByRole('button', { name: 'Personal' }).click();
   await expect(hostText).toHaveText('zyqx');
 
-  await page.reload();
+  await reloadPreview(page);
   await tapKeys(page, '9979');
 
   await expect(watch.getByTestId('suggestion-0')).toHaveText('zyqx');

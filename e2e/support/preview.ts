@@ -18,3 +18,20 @@ export async function openPreview(
     hostText: page.getByTestId('host-text'),
   };
 }
+
+/** Waits for the watch's pending IndexedDB writes, which a reload would abort. */
+export async function reloadPreview(page: Page) {
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('nonet-watch-values');
+        request.onsuccess = () => {
+          // A read starts only after every earlier write has committed.
+          const transaction = request.result.transaction('values');
+          transaction.objectStore('values').count();
+          transaction.oncomplete = () => resolve(null);
+        };
+      }),
+  );
+  await page.reload();
+}
