@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
   {
     name: 'app-privacy',
     device: 'watch',
-    options: { surface: 'app' },
+    options: { surface: 'app', data: 'sample' },
     async run({ page, captureScreen }) {
       await pressControls(page, 'settings.privacy.title');
       await captureScreen('app-privacy');
@@ -43,7 +43,12 @@ export const scenes: Scene[] = [
       await captureScreen('app-privacy-stored');
       await pressControls(page, 'common.back', 'settings.privacy.clear');
       await captureScreen('app-privacy-clear');
+      await page.getByLabel('Storage full').check();
       await pressControls(page, 'settings.privacy.clearAnswer');
+      await waitForControl(page, 'common.retry');
+      await captureScreen('app-privacy-clear-failed');
+      await page.getByLabel('Storage full').uncheck();
+      await pressControls(page, 'common.retry');
       await captureScreen('app-privacy-cleared');
       await pressControls(page, 'common.done', 'settings.privacy.erase');
       await captureScreen('app-privacy-erase');
