@@ -11,11 +11,14 @@ export interface Recipe {
   dictionaries: string[];
   tesseract: string;
   subtitles?: SubtitleList;
+  /** A pyspellchecker list that continues a short wordfreq list. */
+  rareWordList?: string;
   /** The directory of the PocketSphinx language model. */
   sphinxModel?: string;
   /** The locale names in the paths of translated text. */
   locales: string[];
   capitalizesNouns: boolean;
+  /** Also scales the number of candidates that get a spell check. Often fewer words pass it. */
   maxWordCount: number;
   maxBigramCount: number;
   /** An SPDX identifier. */
@@ -42,11 +45,12 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
     tesseract: 'cat',
     subtitles: { source: 'mostCommonWords', name: 'catalan' },
     maxWordCount: 170_000,
+    maxBigramCount: 135_000,
   }),
   cs: createRecipe('cs', {
     tesseract: 'ces',
     subtitles: { source: 'mostCommonWords', name: 'czech' },
-    maxWordCount: 300_000,
+    maxWordCount: 335_000,
   }),
   da: createRecipe('da', {
     tesseract: 'dan',
@@ -73,11 +77,13 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
     subtitles: { source: 'mostCommonWords', name: 'spanish' },
     locales: ['es', 'es-ES'],
     maxWordCount: 220_000,
+    maxBigramCount: 135_000,
   }),
   fr: createRecipe('fr', {
     tesseract: 'fra',
     subtitles: { source: 'pyspellchecker', name: 'fr' },
     maxWordCount: 200_000,
+    maxBigramCount: 135_000,
   }),
   fy: createRecipe('fy', {
     frequencySource: { code: 'nl', rules: dutchToFrisian },
@@ -95,17 +101,19 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   lt: createRecipe('lt', {
     tesseract: 'lit',
     subtitles: { source: 'mostCommonWords', name: 'lithuanian' },
-    maxWordCount: 320_000,
+    maxWordCount: 440_000,
   }),
   lv: createRecipe('lv', {
     tesseract: 'lav',
+    rareWordList: 'lv',
     subtitles: { source: 'mostCommonWords', name: 'latvian' },
-    maxWordCount: 400_000,
+    maxWordCount: 600_000,
+    maxBigramCount: 110_000,
   }),
   nl: createRecipe('nl', {
     tesseract: 'nld',
     subtitles: { source: 'mostCommonWords', name: 'dutch' },
-    maxWordCount: 180_000,
+    maxWordCount: 150_000,
   }),
   no: createRecipe('nb', {
     tesseract: 'nor',
@@ -116,7 +124,7 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   pl: createRecipe('pl', {
     tesseract: 'pol',
     subtitles: { source: 'mostCommonWords', name: 'polish' },
-    maxWordCount: 300_000,
+    maxWordCount: 340_000,
   }),
   pt: createRecipe('pt', {
     dictionaries: ['pt', 'pt-pt'],
@@ -133,12 +141,12 @@ export const RECIPES: Record<LanguageCode, Recipe> = {
   sk: createRecipe('sk', {
     tesseract: 'slk',
     subtitles: { source: 'mostCommonWords', name: 'slovak' },
-    maxWordCount: 300_000,
+    maxWordCount: 450_000,
   }),
   sl: createRecipe('sl', {
     tesseract: 'slv',
     subtitles: { source: 'mostCommonWords', name: 'slovenian' },
-    maxWordCount: 330_000,
+    maxWordCount: 480_000,
   }),
   sv: createRecipe('sv', {
     tesseract: 'swe',

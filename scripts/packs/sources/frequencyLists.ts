@@ -52,7 +52,7 @@ function readMostCommonWords(
   );
 }
 
-function readPyspellchecker(
+export function readPyspellchecker(
   directories: SourceDirectories,
   name: string,
 ): Weights {
@@ -65,7 +65,7 @@ function readPyspellchecker(
     gunzipSync(readFileSync(path)).toString(),
   );
   return new Map(
-    Object.entries(counts).filter(([, count]) => count > PLACEHOLDER_COUNT),
+    Object.entries(counts).filter(([, count]) => count !== PLACEHOLDER_COUNT),
   );
 }
 

@@ -9,13 +9,18 @@ import { countWordPairs } from '../stages/countWordPairs';
 import { createTranslator } from '../stages/createTranslator';
 import {
   addPairWeight,
+  findMinWeight,
   mergeWeights,
   normalizeWeights,
   type PairWeights,
   type Weights,
 } from '../weights';
 import { foldWord, normalizeText } from '../wordText';
-import { readSubtitleList, readWordfreq } from './frequencyLists';
+import {
+  readPyspellchecker,
+  readSubtitleList,
+  readWordfreq,
+} from './frequencyLists';
 import { createSpellChecker, readHeadwords } from './hunspell';
 import type { SourceDirectories } from './sourceDirectories';
 import { parseSphinxBigrams } from './sphinxModel';
@@ -29,6 +34,27 @@ function foldFrequencies(frequencies: Weights, code: LanguageCode): Weights {
         [foldWord(normalizeText(word, code), code), probability] as const,
     ),
   );
+}
+
+function readWrittenFrequencies(
+  directories: SourceDirectories,
+  code: LanguageCode,
+): Weights {
+  const { frequencySource, rareWordList } = RECIPES[code];
+  if (typeof frequencySource !== 'string') {
+    return new Map();
+  }
+  const frequencies = readWordfreq(directories, frequencySource);
+  if (rareWordList === undefined) {
+    return frequencies;
+  }
+  const cutoff = findMinWeight(frequencies);
+  const rareWords = [
+    ...normalizeWeights(readPyspellchecker(directories, rareWordList)),
+  ].map(
+    ([word, probability]) => [word, Math.min(probability, cutoff)] as const,
+  );
+  return new Map([...rareWords, ...frequencies]);
 }
 
 function readTextPairs(
@@ -71,7 +97,7 @@ function readOwnSources(
   code: LanguageCode,
 ): LanguageSources {
   const recipe = RECIPES[code];
-  const { frequencySource, subtitles } = recipe;
+  const { subtitles } = recipe;
   const [words, legacyWords, bigrams] = (
     ['words', 'legacyWords', 'bigrams'] as const
   ).map(listName =>
@@ -80,10 +106,7 @@ function readOwnSources(
       code,
     ).split('\n'),
   );
-  const written =
-    typeof frequencySource === 'string'
-      ? readWordfreq(directories, frequencySource)
-      : new Map();
+  const written = readWrittenFrequencies(directories, code);
   const spoken = subtitles
     ? readSubtitleList(directories, subtitles)
     : new Map();

@@ -89,6 +89,17 @@ describe('words that the dictionary lacks', () => {
     expect(buildWords(["geht's"], [], { code: 'de' })).toEqual(["geht's"]);
   });
 
+  test('keeps a rare name but not an equally rare typing error', () => {
+    const writtenFrequencies = createWeights({ hiroshi: 2e-7, recieve: 2e-7 });
+
+    const words = buildWords([], [], {
+      writtenFrequencies,
+      webWords: ['Hiroshi', 'recieve'],
+    });
+
+    expect(words).toEqual(['Hiroshi']);
+  });
+
   test('drops an English word', () => {
     const englishFrequencies = createWeights({ the: 0.5 });
 

@@ -11,7 +11,7 @@ import {
   type PairWeights,
   type Weights,
 } from '../weights';
-import { createWordPattern } from '../wordText';
+import { createWordPattern, JOINING_MARK } from '../wordText';
 import { applyCorrections } from './applyCorrections';
 import { blendFrequencies } from './blendFrequencies';
 import { collectAttestations } from './collectAttestations';
@@ -100,11 +100,16 @@ function findListedWords(
     code,
     findValidWords,
   );
-  for (const word of findInformalWords(
-    frequencies,
+  const informalWords = findInformalWords(
+    selectWords(
+      frequencies,
+      word => sources.writtenFrequencies.has(word) || JOINING_MARK.test(word),
+    ),
     new Set(spellingsByWord.keys()),
+    spellingCounts,
     englishFrequencies,
-  )) {
+  );
+  for (const word of informalWords) {
     spellingsByWord.set(word, [findAttestedSpelling(word, spellingCounts)]);
   }
   return splitBySpelling(frequencies, spellingsByWord, spellingCounts, sources);

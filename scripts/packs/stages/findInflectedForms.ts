@@ -1,6 +1,6 @@
 import type { LanguageSources } from '../languageSources';
 import { selectLargest, selectWords, type Weights } from '../weights';
-import { createWordPattern, foldWord } from '../wordText';
+import { createWordPattern, foldWord, JOINING_MARK } from '../wordText';
 import { predictWordForms } from './predictWordForms';
 
 /** Returns the predicted forms of `words` that are valid, and not another word in different letter case. */
@@ -9,8 +9,9 @@ export function findInflectedForms(
   { code, findValidWords }: LanguageSources,
   candidateCount: number,
 ): Weights {
+  // Some dictionaries check the parts of a joined word separately, and would accept "the're".
   const candidates = selectLargest(
-    predictWordForms(selectWords(words, word => !word.includes('-'))),
+    predictWordForms(selectWords(words, word => !JOINING_MARK.test(word))),
     candidateCount,
   );
   const wordPattern = createWordPattern(code);

@@ -1,36 +1,44 @@
-import { selectWords, type Weights } from '../weights';
+import { selectWords, type PairWeights, type Weights } from '../weights';
 import { removeAccents } from '../wordText';
+import { findAttestedSpelling } from './resolveSpellings';
 
 const MIN_INFORMAL_WORD_PROBABILITY = 1.2e-6;
+/** A rare word that is written with a capital is seldom a typing error. */
+const MIN_NAME_PROBABILITY = 6e-8;
 /** A word that is this many times more frequent in English comes from English text. */
 const MAX_ENGLISH_FREQUENCY_RATIO = 4;
 
 /**
- * Returns the frequent words that the dictionary lacks, such as "geht's", "haha" and first names.
+ * Returns the frequent words that the dictionary lacks, such as "geht's", "haha" and names.
  * English words and valid words that were typed without their accents are left out.
  */
 export function findInformalWords(
   frequencies: Weights,
   validWords: ReadonlySet<string>,
+  spellingCounts: PairWeights,
   englishFrequencies: Weights,
 ): string[] {
-  const unaccentedValidWords = new Set<string>();
-  const informalWords: string[] = [];
-  const frequentWords = selectWords(
-    frequencies,
-    (_word, probability) => probability >= MIN_INFORMAL_WORD_PROBABILITY,
-  );
-  for (const [word, probability] of frequentWords) {
-    if (validWords.has(word)) {
-      unaccentedValidWords.add(removeAccents(word));
-    } else if (
+  function isFrequentEnough(word: string, probability: number): boolean {
+    const isName = /^\p{Lu}\p{Ll}{3,}$/u.test(
+      findAttestedSpelling(word, spellingCounts),
+    );
+    return (
+      (isName || probability >= MIN_INFORMAL_WORD_PROBABILITY) &&
       (englishFrequencies.get(word) ?? 0) <
-      MAX_ENGLISH_FREQUENCY_RATIO * probability
-    ) {
-      informalWords.push(word);
-    }
+        MAX_ENGLISH_FREQUENCY_RATIO * probability
+    );
   }
-  return informalWords.filter(
+
+  const candidates = selectWords(
+    frequencies,
+    (_word, probability) => probability >= MIN_NAME_PROBABILITY,
+  );
+  const unaccentedValidWords = new Set(
+    [...candidates.keys()]
+      .filter(word => validWords.has(word))
+      .map(removeAccents),
+  );
+  return [...selectWords(candidates, isFrequentEnough).keys()].filter(
     word => !unaccentedValidWords.has(removeAccents(word)),
   );
 }
