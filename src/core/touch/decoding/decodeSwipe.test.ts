@@ -91,6 +91,53 @@ test.each([
   },
 );
 
+test('decodes a stroke that starts at full speed and rests on its other keys', () => {
+  const samples = [
+    { ...getKeyCenter(4), timeMs: 0 },
+    { ...getKeyCenter(6), timeMs: 30 },
+    { ...getKeyCenter(6), timeMs: 110 },
+    { ...getKeyCenter(3), timeMs: 140 },
+    { ...getKeyCenter(3), timeMs: 220 },
+  ];
+
+  expect(decodeTexts(samples).slice(0, 2)).toEqual(['good', 'home']);
+});
+
+test('finds a key passed at full speed between keys with long rests', () => {
+  const samples = [
+    { ...getKeyCenter(8), timeMs: 0 },
+    { ...getKeyCenter(8), timeMs: 400 },
+    { ...getKeyCenter(4), timeMs: 410 },
+    { ...getKeyCenter(3), timeMs: 420 },
+    { ...getKeyCenter(3), timeMs: 900 },
+  ];
+
+  expect(decodeTexts(samples)[0]).toBe('the');
+});
+
+/** Swipes 4-6-3, and moves by `getOffset(sampleIndex)` during a pause of 12 samples on key 6. */
+function createStrokeWithOffsets(getOffset) {
+  return createStroke('4663').map((sample, index) => {
+    const [x, y] = index > 12 && index < 24 ? getOffset(index - 12) : [0, 0];
+    return { ...sample, x: sample.x + x, y: sample.y + y };
+  });
+}
+
+test('ignores the jitter of a finger that rests on a key', () => {
+  const samples = createStrokeWithOffsets(index => [index % 2 ? 0.1 : -0.1, 0]);
+
+  expect(decodeTexts(samples)[0]).toBe('good');
+});
+
+test('reads a loop on a key as a repeat of that key', () => {
+  const samples = createStrokeWithOffsets(index => {
+    const angle = (2 * Math.PI * index) / 12;
+    return [0.18 * Math.sin(angle), 0.18 * (1 - Math.cos(angle))];
+  });
+
+  expect(decodeTexts(samples)[0]).toBe('good');
+});
+
 test.each(['368', '3618'])('finds a contraction on the path %s', digits => {
   expect(decodeTexts(createStroke(digits))[0]).toBe("don't");
 });

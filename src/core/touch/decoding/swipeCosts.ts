@@ -12,7 +12,7 @@ const SPEED_EXCESS_WEIGHT = 4;
 const MAX_SPEED_COST = 5;
 
 /** The cost per key unit by which the path between two keys exceeds a straight line. */
-const DETOUR_WEIGHT = 11;
+const DETOUR_WEIGHT = 12;
 
 /** Prices a pause that is on no key of the word. The limit allows for hesitation. */
 const SLOWDOWN_WEIGHT = 10;
@@ -23,7 +23,7 @@ const MAX_LOOP_GAP = 0.2;
 const MAX_LOOP_COST = 2.5;
 
 /** A costlier segment is not considered. */
-const MAX_SEGMENT_COST = 13;
+const MAX_SEGMENT_COST = 15;
 
 /** The costs of aligning keys with the points of one path, indexed by point. */
 export interface SwipeCosts {

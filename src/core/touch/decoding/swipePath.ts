@@ -6,19 +6,19 @@ import { listSwipePoints, POINT_SPACING } from './swipePoints';
 const MIN_DURATION_MS = 4;
 
 /** A pause or a corner is measured against this many points on each side. */
-const WINDOW_RADIUS = 3;
+const WINDOW_RADIUS = 4;
 
 /** A slowdown up to this natural logarithm of a speed ratio is timing noise. */
 const SLOWDOWN_NOISE = 0.2;
 
 /** This quantile of the points' durations represents the stroke's speed at a key. */
-const KEY_DURATION_QUANTILE = 0.85;
+const KEY_DURATION_QUANTILE = 0.92;
 
 /** With this slowdown the finger has reached its key, and has cut no corner. */
 const FULL_STOP_SLOWDOWN = 0.5;
 
 /** A corner taken at speed falls short of its key by this fraction of its depth within `WINDOW_RADIUS` points. */
-const CORNER_CUT_FRACTION = 0.65;
+const CORNER_CUT_FRACTION = 0.5;
 
 export interface PathPoint extends GridPoint {
   /** The distance from the start along the path, in key units. */

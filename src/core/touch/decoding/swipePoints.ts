@@ -2,13 +2,13 @@ import type { GridPoint, SwipeSample } from '../touchDecoder';
 import { computeDistance, interpolatePoint } from '../touchSample';
 
 /** The spacing of path points, in key units. */
-export const POINT_SPACING = 0.16;
+export const POINT_SPACING = 0.14;
 
 /** The samples of a resting finger are closer together than this, in key units. */
 const MAX_JITTER_DISTANCE = 0.3;
 
 /** A shorter reversal is jitter, in key units. */
-const MIN_REVERSAL_DISTANCE = 0.06;
+const MIN_REVERSAL_DISTANCE = 0.05;
 
 /** No word needs a longer path. The rest of a longer stroke is ignored. */
 const MAX_POINT_COUNT = 300;
