@@ -1,9 +1,7 @@
-/** Keeps the first item of each text. */
+/** Keeps the first item of each text. It is meant for lists as short as the strip. */
 export function removeDuplicateTexts<Item extends { text: string }>(
   items: readonly Item[],
 ): Item[] {
-  const seenTexts = new Set<string>();
-  return items.filter(
-    ({ text }) => !seenTexts.has(text) && seenTexts.add(text),
-  );
+  const texts = items.map(item => item.text);
+  return items.filter((item, index) => texts.indexOf(item.text) === index);
 }

@@ -7,6 +7,7 @@ import {
   type GroupAddress,
   type GroupedTable,
 } from './groupedTable';
+import { foldCase } from './userText';
 import type { WordKey, WordSource } from './wordTable';
 
 /** The `previousWord` of the first word in a sentence. */
@@ -53,7 +54,7 @@ export function removeWordBigrams(
   table: BigramTable,
   word: WordKey,
 ): BigramTable {
-  const lowerCaseText = word.text.toLowerCase();
+  const lowerCaseText = foldCase(word.text);
   function containsWord({ previousWord, text, source }: Bigram): boolean {
     return (
       previousWord === lowerCaseText ||

@@ -44,7 +44,7 @@ function getLetterKeyAddress(letterKey: string): GroupAddress {
   };
 }
 
-export function getWordAddress(digitKey: string): GroupAddress {
+function getWordAddress(digitKey: string): GroupAddress {
   return getLetterKeyAddress(toLetterKey(digitKey));
 }
 

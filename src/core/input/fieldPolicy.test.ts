@@ -59,13 +59,18 @@ test.each([
   [{ type: 'numericPassword' }, ''],
   [{ type: 'phone' }, '+-*#(),;'],
   [{ type: 'date' }, '/-.:'],
-])(
-  'the field %j starts in 123 mode with the separators %j',
-  async (field, separators) => {
-    const keyboard = await createTestKeyboard({ field });
+])('the field %j offers the separators %j', async (field, separators) => {
+  const keyboard = await createTestKeyboard({ field });
+
+  expect(keyboard.getCandidates()).toEqual([...separators]);
+});
+
+test.each(['number', 'numericPassword', 'phone', 'date'])(
+  'a %s field starts in 123 mode',
+  async type => {
+    const keyboard = await createTestKeyboard({ field: { type } });
 
     expect(keyboard.getSnapshot().mode).toBe('numeric');
-    expect(keyboard.getCandidates()).toEqual([...separators]);
   },
 );
 

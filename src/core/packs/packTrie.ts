@@ -1,5 +1,9 @@
 import type { LanguagePack } from './languagePack';
-import { MAX_BYTE, MAX_SCANNED_WORD_COUNT } from './packFormat';
+import {
+  MAX_BYTE,
+  MAX_SCANNED_WORD_COUNT,
+  WORDS_PER_BLOCK,
+} from './packFormat';
 import { getSuffixOffset, readWordText } from './packWords';
 
 /** The words from `start` to before `end`, whose letter keys share their first `depth` digits. */
@@ -58,16 +62,39 @@ function readChildNode(
   return { start, end, depth: parent.depth + 1, nodeIndex: index };
 }
 
+/** Skips the blocks that precede the child. The first word of a block is stored whole, so its digit needs no scan. */
+function findScanStart(
+  { sections, alphabet }: LanguagePack,
+  { start, end, depth }: PackNode,
+  digit: number,
+): number {
+  const { blockOffsets, suffixLengths, suffixSymbols } = sections;
+  let scanStart = start;
+  let blockStart = start - (start % WORDS_PER_BLOCK) + WORDS_PER_BLOCK;
+  for (; blockStart < end; blockStart += WORDS_PER_BLOCK) {
+    const offset = blockOffsets[blockStart / WORDS_PER_BLOCK] + depth;
+    if (
+      suffixLengths[blockStart] > depth &&
+      alphabet.letterDigits[suffixSymbols[offset]] >= digit
+    ) {
+      break;
+    }
+    scanStart = blockStart;
+  }
+  return scanStart;
+}
+
 function scanForChildNode(
   pack: LanguagePack,
-  { start: parentStart, end: parentEnd, depth }: PackNode,
+  parent: PackNode,
   digit: number,
 ): PackNode | null {
   const { sharedLengths, suffixLengths, suffixSymbols } = pack.sections;
   const { letterDigits } = pack.alphabet;
-  let offset = getSuffixOffset(pack, parentStart);
+  const { end: parentEnd, depth } = parent;
   let start = -1;
-  let end = parentStart;
+  let end = findScanStart(pack, parent, digit);
+  let offset = getSuffixOffset(pack, end);
   for (; end < parentEnd; end++) {
     const position = depth - sharedLengths[end];
     const suffixLength = suffixLengths[end];

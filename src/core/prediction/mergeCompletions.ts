@@ -1,12 +1,14 @@
 import {
   iterateCompletions,
   iterateMarkedWords,
+  type WordIterator,
 } from '../packs/packCompletions';
 import type { PackNode } from '../packs/packTrie';
 import type { DigitQuery } from './digitQuery';
 import { readPackMatch, scorePackWord, type EnabledPack } from './packMatches';
 import { insertMatch, type Match } from './ranking';
 
+/** Lower than the score of any word. */
 const END_SCORE = -1;
 
 /** The words of one pack that start with a query's letter key. */
@@ -15,76 +17,73 @@ export interface PackPrefix {
   node: PackNode;
 }
 
-/** A position in a list of completions that is ordered by descending score. */
-export interface CompletionCursor {
-  /** The score of the next match, or `END_SCORE`. */
+/** The next completion of one pack, which is decoded only if it is taken. */
+interface PackCursor {
+  readonly enabledPack: EnabledPack;
+  readonly getNextIndex: WordIterator;
+  wordIndex: number;
+  /** `END_SCORE` after the last word. */
   score: number;
-  takeMatch(): Match;
 }
 
-export function createListCursor(matches: readonly Match[]): CompletionCursor {
-  let position = 0;
-  return {
-    score: matches.at(position)?.score ?? END_SCORE,
-    takeMatch() {
-      const match = matches[position++];
-      this.score = matches.at(position)?.score ?? END_SCORE;
-      return match;
-    },
-  };
+function advanceCursor(cursor: PackCursor): void {
+  const wordIndex = cursor.getNextIndex();
+  cursor.wordIndex = wordIndex;
+  cursor.score =
+    wordIndex === -1 ? END_SCORE : scorePackWord(cursor.enabledPack, wordIndex);
 }
 
-/** Decodes a word only when it is taken. */
-export function createPackCursor(
+function createCursor(
   { enabledPack, node }: PackPrefix,
   { digits, hasMarks }: DigitQuery,
-): CompletionCursor {
+): PackCursor {
   const getNextIndex = hasMarks
     ? iterateMarkedWords(enabledPack.pack, node, digits)
     : iterateCompletions(enabledPack.pack, node);
-  let wordIndex = -1;
-
-  function scoreNextWord(): number {
-    wordIndex = getNextIndex();
-    return wordIndex === -1 ? END_SCORE : scorePackWord(enabledPack, wordIndex);
-  }
-
-  return {
-    score: scoreNextWord(),
-    takeMatch() {
-      const match = readPackMatch(enabledPack, wordIndex, false);
-      this.score = scoreNextWord();
-      return match;
-    },
-  };
+  const cursor = { enabledPack, getNextIndex, wordIndex: -1, score: END_SCORE };
+  advanceCursor(cursor);
+  return cursor;
 }
 
-/** The earliest cursor wins a tie. */
+/** Returns the first cursor with the highest score, if that exceeds `minScore`. */
 function findBestCursor(
-  cursors: readonly CompletionCursor[],
-): CompletionCursor {
-  let bestCursor = cursors[0];
-  for (let index = 1; index < cursors.length; index++) {
-    if (cursors[index].score > bestCursor.score) {
-      bestCursor = cursors[index];
+  cursors: readonly PackCursor[],
+  minScore: number,
+): PackCursor | null {
+  let bestCursor = null;
+  let bestScore = minScore;
+  for (let index = 0; index < cursors.length; index++) {
+    const cursor = cursors[index];
+    if (cursor.score > bestScore) {
+      bestCursor = cursor;
+      bestScore = cursor.score;
     }
   }
   return bestCursor;
 }
 
-/** Returns the best `count` matches that pass `isAccepted`, in ranking order. `cursors` must not be empty. */
+/** Returns the best `count` of `rankedMatches` and the packs' completions that pass `isAccepted`, in ranking order. */
 export function mergeCompletions(
-  cursors: readonly CompletionCursor[],
+  rankedMatches: readonly Match[],
+  prefixes: readonly PackPrefix[],
+  query: DigitQuery,
   count: number,
   isAccepted: (match: Match) => boolean,
 ): Match[] {
+  const cursors = prefixes.map(prefix => createCursor(prefix, query));
   const completions: Match[] = [];
+  let position = 0;
   while (completions.length < count) {
-    const cursor = findBestCursor(cursors);
-    if (cursor.score === END_SCORE) {
+    let match: Match | undefined = rankedMatches[position];
+    const cursor = findBestCursor(cursors, match?.score ?? END_SCORE);
+    if (cursor) {
+      match = readPackMatch(cursor.enabledPack, cursor.wordIndex, false);
+      advanceCursor(cursor);
+    } else if (match) {
+      position++;
+    } else {
       break;
     }
-    const match = cursor.takeMatch();
     if (isAccepted(match)) {
       insertMatch(completions, match);
     }

@@ -6,12 +6,7 @@ import {
   isUntypedElision,
   type DigitQuery,
 } from './digitQuery';
-import {
-  createListCursor,
-  createPackCursor,
-  mergeCompletions,
-  type PackPrefix,
-} from './mergeCompletions';
+import { mergeCompletions, type PackPrefix } from './mergeCompletions';
 import { listEnabledPacks, readExactMatches } from './packMatches';
 import type { PredictionSources } from './predictionSources';
 import {
@@ -112,12 +107,14 @@ export function finishLookup(lookup: Lookup): Match[] {
   const longerWords = listLongerWords(sources, query, lookup.groupWords, count);
   const completions = rankUserMatches(sources, longerWords, false);
   lookup.untypedElisions.forEach(match => insertMatch(completions, match));
-  const cursors = lookup.prefixes.map(prefix =>
-    createPackCursor(prefix, query),
-  );
-  cursors.unshift(createListCursor(completions));
   return exactMatches.concat(
-    mergeCompletions(cursors, count, lookup.isAccepted),
+    mergeCompletions(
+      completions,
+      lookup.prefixes,
+      query,
+      count,
+      lookup.isAccepted,
+    ),
   );
 }
 

@@ -15,29 +15,40 @@ import {
   createWordTable,
   WORD_BUCKET_KEY_LENGTH,
   type Word,
+  type WordSource,
   type WordTable,
 } from '../dictionary/wordTable';
 import { LETTER_DIGITS, toLetterKey } from '../languages/digitKey';
 import type { LanguagePack } from '../packs/languagePack';
 import { computeScore, getSourceWeights } from './ranking';
 
+/** Weights are multiples of 0.1, so this makes bounds integers, which an interpreter reads without allocating. */
+const SCORE_BOUND_SCALE = 10;
+
 export interface IndexedWord {
   word: Word;
   letterKey: string;
-  /** The score with a base frequency of 0. */
+  /** The scaled score with a base frequency of 0. */
   minScore: number;
-  /** The score with a base frequency of 1, which no word reaches. */
+  /** The scaled score with a base frequency of 1, which no word reaches. */
   maxScore: number;
 }
 
 const getGroupIndexer = memoizeByIdentity((packs: readonly LanguagePack[]) => {
   const weights = getSourceWeights(packs);
+
+  function computeBound(frequency: number, source: WordSource): number {
+    return Math.round(
+      computeScore(frequency, source, weights) * SCORE_BOUND_SCALE,
+    );
+  }
+
   return memoizeByIdentity((group: Group<Word>) =>
     group.map(word => ({
       word,
       letterKey: toLetterKey(word.digitKey),
-      minScore: computeScore(word.frequency, word.source, weights),
-      maxScore: computeScore(word.frequency + 1, word.source, weights),
+      minScore: computeBound(word.frequency, word.source),
+      maxScore: computeBound(word.frequency + 1, word.source),
     })),
   );
 });

@@ -11,10 +11,10 @@ async function createNumericKeyboard(initialText = '') {
   return { ...keyboard, hapticEffects };
 }
 
-function createPath({ controller }, keyTimes) {
-  return keyTimes.map(([key, timeMs]) => ({
+function createPath({ controller }, keys, timesMs) {
+  return keys.map((key, index) => ({
     ...getRectCenter(controller.layout.keys[key]),
-    timeMs,
+    timeMs: timesMs[index],
   }));
 }
 
@@ -76,14 +76,28 @@ describe('a tap', () => {
     expect(keyboard.editor.performedActions.getValue()).toEqual([]);
   });
 
-  test('gives feedback on contact without a new snapshot', async () => {
+  test('shows the pressed key on contact', async () => {
+    const keyboard = await createNumericKeyboard();
+
+    keyboard.touchKey('down', '5');
+
+    expect(keyboard.controller.pressedKeys.getValue()).toEqual(['5']);
+  });
+
+  test('plays a haptic effect on contact', async () => {
+    const keyboard = await createNumericKeyboard();
+
+    keyboard.touchKey('down', '5');
+
+    expect(keyboard.hapticEffects).toEqual(['keyPress']);
+  });
+
+  test('publishes no new snapshot on contact', async () => {
     const keyboard = await createNumericKeyboard();
     const snapshot = keyboard.getSnapshot();
 
     keyboard.touchKey('down', '5');
 
-    expect(keyboard.controller.pressedKeys.getValue()).toEqual(['5']);
-    expect(keyboard.hapticEffects).toEqual(['keyPress']);
     expect(keyboard.getSnapshot()).toBe(snapshot);
   });
 });
@@ -160,82 +174,49 @@ describe('a held Backspace', () => {
 
 describe('a swipe in 123 mode', () => {
   test.each([
-    [
-      'skips a key crossed in under 40 ms',
-      [
-        ['1', 0],
-        ['3', 70],
-      ],
-      '13',
-    ],
-    [
-      'includes a key held for over 40 ms',
-      [
-        ['1', 0],
-        ['3', 90],
-      ],
-      '123',
-    ],
+    ['skips a key crossed in under 40 ms', ['1', '3'], [0, 70], '13'],
+    ['includes a key held for over 40 ms', ['1', '3'], [0, 90], '123'],
     [
       'includes a key on which the finger rests',
-      [
-        ['1', 0],
-        ['3', 20],
-        ['3', 80],
-        ['9', 100],
-      ],
+      ['1', '3', '3', '9'],
+      [0, 20, 80, 100],
       '139',
     ],
-    [
-      'can return to a key',
-      [
-        ['1', 0],
-        ['2', 100],
-        ['1', 200],
-      ],
-      '121',
-    ],
-    [
-      'can end on 0',
-      [
-        ['5', 0],
-        ['0', 40],
-      ],
-      '50',
-    ],
-    [
-      'can start on 0',
-      [
-        ['0', 0],
-        ['8', 40],
-      ],
-      '08',
-    ],
-    [
-      'can overshoot its last key',
-      [
-        ['8', 0],
-        ['action', 100],
-      ],
-      '89',
-    ],
-  ])('%s', async (_, keyTimes, expectedText) => {
+    ['can return to a key', ['1', '2', '1'], [0, 100, 200], '121'],
+    ['can end on 0', ['5', '0'], [0, 40], '50'],
+    ['can start on 0', ['0', '8'], [0, 40], '08'],
+    ['can overshoot its last key', ['8', 'action'], [0, 100], '89'],
+  ])('%s', async (_, keys, timesMs, expectedText) => {
     const keyboard = await createNumericKeyboard();
 
-    keyboard.playStroke(createPath(keyboard, keyTimes));
+    keyboard.playStroke(createPath(keyboard, keys, timesMs));
 
     expect(keyboard.getText()).toBe(expectedText);
   });
 
-  test('previews each held key with a tick, and edits nothing until it ends', async () => {
+  async function startSwipeFrom1To2() {
     const keyboard = await createNumericKeyboard();
-
     keyboard.touchKey('down', '1', { timeMs: 0 });
     keyboard.touchKey('move', '2', { timeMs: 20 });
     keyboard.touchKey('move', '2', { timeMs: 80 });
+    return keyboard;
+  }
+
+  test('previews each held key', async () => {
+    const keyboard = await startSwipeFrom1To2();
 
     expect(keyboard.getSnapshot().preview.composingText).toBe('12');
+  });
+
+  test('plays a tick for each held key', async () => {
+    const keyboard = await startSwipeFrom1To2();
+
     expect(keyboard.hapticEffects).toEqual(['keyPress', 'tick', 'tick']);
+  });
+
+  test('edits nothing until it ends', async () => {
+    const keyboard = await startSwipeFrom1To2();
+
     expect(keyboard.getText()).toBe('');
   });
 

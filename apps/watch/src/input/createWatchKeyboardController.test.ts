@@ -61,13 +61,21 @@ describe('an open keyboard', () => {
 });
 
 describe('hiding the keyboard', () => {
-  test('leaves the pending word in the field and drops the buffered text', async () => {
+  test('leaves the pending word in the field', async () => {
     const keyboard = await createTestKeyboard();
     keyboard.type('4663');
 
     keyboard.editor.blur();
 
     expect(keyboard.getText()).toBe('good');
+  });
+
+  test('drops the buffered text', async () => {
+    const keyboard = await createTestKeyboard();
+    keyboard.type('4663');
+
+    keyboard.editor.blur();
+
     expect(keyboard.getSnapshot()).toBeNull();
   });
 

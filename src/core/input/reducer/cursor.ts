@@ -21,7 +21,7 @@ import { getMode } from './inputMode';
 import { EMPTY_CURSOR_CONTEXT, type InputState } from './inputState';
 import { createWordFromText } from './pendingWord';
 import { getPreviewText } from './preview';
-import { getDigit } from './wordOptions';
+import { getKeyDigit } from './wordOptions';
 
 function setCursor(state: InputState, offset: number): InputState {
   return {
@@ -67,7 +67,7 @@ export function moveCursor(
 function canRecompose(state: InputState, text: string): boolean {
   function hasKey(character: string): boolean {
     return (
-      isInnerWordMark(character) || isLetterDigit(getDigit(state, character))
+      isInnerWordMark(character) || isLetterDigit(getKeyDigit(state, character))
     );
   }
   return (

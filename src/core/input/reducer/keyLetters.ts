@@ -8,7 +8,7 @@ import { getLanguage } from '../../languages/languages';
 import { toUpperCase } from '../../languages/letterCase';
 import type { InputState } from './inputState';
 import { FALLBACK_LANGUAGE } from './wordContext';
-import { getDigit } from './wordOptions';
+import { getKeyDigit } from './wordOptions';
 
 /** The base letters that NFD cannot derive. */
 const IRREGULAR_BASE_LETTERS: Partial<Record<string, string>> = {
@@ -73,7 +73,7 @@ export function listLetterVariants(
   letter: string,
 ): string[] {
   const digit = LETTER_DIGITS.find(
-    letterDigit => letterDigit === getDigit(state, letter),
+    letterDigit => letterDigit === getKeyDigit(state, letter),
   );
   if (!digit) {
     return [letter];

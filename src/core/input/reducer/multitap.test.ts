@@ -61,6 +61,13 @@ describe('multi-tap', () => {
     keyboard.type('44 wait 444 wait');
 
     expect(keyboard.getText()).toBe('hi');
+  });
+
+  test('offers to install a language while there is none', async () => {
+    const keyboard = await createTestKeyboard({ languages: [] });
+
+    keyboard.type('44 wait 444 wait');
+
     expect(keyboard.getSnapshot().strip.trailingChip).toBe('installLanguage');
   });
 

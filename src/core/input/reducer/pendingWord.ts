@@ -14,7 +14,7 @@ import type {
   WordTap,
 } from './inputState';
 import { getWordContext } from './wordContext';
-import { createWordOptions, getDigit } from './wordOptions';
+import { createWordOptions, getKeyDigit } from './wordOptions';
 
 // These functions build a word that starts at the composing text, or else at the cursor.
 
@@ -43,7 +43,10 @@ function createWord(
   };
 }
 
-function decodeTaps(state: InputState, taps: readonly WordTap[]): PendingWord {
+function createTappedWord(
+  state: InputState,
+  taps: readonly WordTap[],
+): PendingWord {
   const context = getWordContext(state, getTextBefore(state));
   return createWord(
     state,
@@ -65,7 +68,7 @@ function getTypedPrefix(state: InputState, word: PendingWord): string {
       break;
     }
     prefix += character;
-    remainingCount -= isLetterDigit(getDigit(state, character)) ? 1 : 0;
+    remainingCount -= isLetterDigit(getKeyDigit(state, character)) ? 1 : 0;
   }
   return prefix;
 }
@@ -76,10 +79,10 @@ export function appendTap(
   tap: WordTap,
 ): PendingWord {
   if (!word) {
-    return decodeTaps(state, [tap]);
+    return createTappedWord(state, [tap]);
   }
   return {
-    ...decodeTaps(state, [...word.taps, tap]),
+    ...createTappedWord(state, [...word.taps, tap]),
     unmatchedText: getTypedPrefix(state, word) + tap.digit,
     beforeMark: word.beforeMark,
   };
@@ -111,7 +114,7 @@ export function removeLastTap(
     return null;
   }
   return {
-    ...decodeTaps(state, word.taps.slice(0, -1)),
+    ...createTappedWord(state, word.taps.slice(0, -1)),
     unmatchedText: [...getTypedPrefix(state, word)].slice(0, -1).join(''),
     beforeMark: word.beforeMark,
   };
@@ -147,7 +150,7 @@ export function highlightOption(
   };
 }
 
-export function decodeSwipe(
+export function createSwipedWord(
   state: InputState,
   swipe: Swipe,
   shift: ShiftState,
@@ -179,12 +182,12 @@ export function createWordFromText(
     text.length > 1 && text === text.toUpperCase() ? 'lock' : 'once';
   const taps = [...text].map(
     (character): WordTap => ({
-      digit: getDigit(state, character),
+      digit: getKeyDigit(state, character),
       point: null,
       shift: character === character.toLowerCase() ? 'off' : capitalShift,
     }),
   );
-  const word = decodeTaps(state, taps);
+  const word = createTappedWord(state, taps);
   const index = findOptionIndex(word, text);
   if (index !== -1) {
     return highlightOption(state, word, index);
@@ -200,7 +203,7 @@ export function createWordFromText(
 export function refreshWord(state: InputState, word: PendingWord): PendingWord {
   const [firstTap, ...otherTaps] = word.taps;
   const newWord = word.swipe
-    ? decodeSwipe(state, word.swipe, firstTap.shift)
+    ? createSwipedWord(state, word.swipe, firstTap.shift)
     : otherTaps.reduce(
         (prefix, tap) => appendTap(state, prefix, tap),
         appendTap(state, null, firstTap),

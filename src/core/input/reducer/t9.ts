@@ -14,7 +14,7 @@ import type { InputState, PendingCycle, PendingWord } from './inputState';
 import {
   appendMark,
   appendTap,
-  decodeSwipe,
+  createSwipedWord,
   highlightOption,
 } from './pendingWord';
 import { pressPunctuationKey } from './punctuation';
@@ -132,7 +132,7 @@ export function swipeWord(previousState: InputState, swipe: Swipe): InputState {
   const state = typeSeparatingSpace(endWord(previousState));
   return composeWord(
     consumeShift(state),
-    decodeSwipe(state, swipe, getShift(state)),
+    createSwipedWord(state, swipe, getShift(state)),
   );
 }
 

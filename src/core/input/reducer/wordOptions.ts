@@ -15,7 +15,7 @@ import type { ShiftState } from '../keyboardSnapshot';
 import type { InputState, WordOption } from './inputState';
 import { getWordLanguage } from './wordContext';
 
-export function getDigit(
+export function getKeyDigit(
   { environment }: InputState,
   character: string,
 ): string {
@@ -38,7 +38,7 @@ export function applyShifts(
   for (const character of shifts[0] === 'once'
     ? capitalizeWord(text, language)
     : text) {
-    const isLetter = isLetterDigit(getDigit(state, character));
+    const isLetter = isLetterDigit(getKeyDigit(state, character));
     const shift = isLetter ? shifts[letterIndex++] ?? completionShift : 'off';
     result += shift === 'off' ? character : toUpperCase(character, language);
   }
