@@ -17,8 +17,8 @@ import { createSwipeLattice } from './swipeLattice';
 
 const SWIPE_SEARCH_LIMITS: SearchLimits = {
   costMargin: 9,
-  sequenceCount: 10,
-  maxStepCount: 400,
+  sequenceCount: 6,
+  maxStepCount: 280,
 };
 
 const SHORT_SWIPE_SEARCH_LIMITS: SearchLimits = {
