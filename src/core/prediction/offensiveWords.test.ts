@@ -119,3 +119,12 @@ test('an elision is not completed with a word that another language flags', () =
 
   expect(findTexts('5127', sources)).toEqual([]);
 });
+
+test('an everyday word is a completion although another language flags it', () => {
+  const sources = createSources([
+    createPack({ bitte: 6 }, { languageCode: 'de' }),
+    createPackWith('bitte', 'fr', ['bitte']),
+  ]);
+
+  expect(findTexts('2488', sources)).toEqual(['bitte']);
+});

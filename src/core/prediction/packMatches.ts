@@ -2,14 +2,18 @@ import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { LanguagePack } from '../packs/languagePack';
 import { findExactWordsEnd, type PackNode } from '../packs/packTrie';
 import { getWordZipf, readWordText } from '../packs/packWords';
-import { getOffensiveTexts } from './offensiveWords';
+import {
+  getFlaggedZipfs,
+  isOffensiveWord,
+  type FlaggedZipfs,
+} from './offensiveWords';
 import { computePriorityWeight, ZIPF_LIMIT, type Match } from './ranking';
 
 /** A pack, with the ranking inputs that depend on the other enabled packs. */
 export interface EnabledPack {
   readonly pack: LanguagePack;
   readonly weight: number;
-  readonly offensiveTexts: ReadonlySet<string>;
+  readonly flaggedZipfs: FlaggedZipfs;
 }
 
 export const listEnabledPacks = memoizeByIdentity(
@@ -17,7 +21,7 @@ export const listEnabledPacks = memoizeByIdentity(
     packs.map((pack, index) => ({
       pack,
       weight: computePriorityWeight(index + 1, packs.length),
-      offensiveTexts: getOffensiveTexts(packs),
+      flaggedZipfs: getFlaggedZipfs(packs),
     })),
 );
 
@@ -30,7 +34,7 @@ export function scorePackWord(
 }
 
 export function readPackMatch(
-  { pack, weight, offensiveTexts }: EnabledPack,
+  { pack, weight, flaggedZipfs }: EnabledPack,
   wordIndex: number,
   isExactMatch: boolean,
 ): Match {
@@ -42,7 +46,7 @@ export function readPackMatch(
     isExactMatch,
     score: (zipf / ZIPF_LIMIT) * weight,
     zipf,
-    isOffensive: offensiveTexts.has(text),
+    isOffensive: isOffensiveWord(flaggedZipfs, text, zipf),
     usageCount: 0,
     lastUsedAt: 0,
   };

@@ -5,7 +5,11 @@ import { toLetterKey } from '../languages/digitKey';
 import type { LanguagePack } from '../packs/languagePack';
 import { findWordIndex } from '../packs/packTrie';
 import { getWordZipf } from '../packs/packWords';
-import { containsOffensiveWord, getOffensiveTexts } from './offensiveWords';
+import {
+  containsOffensiveWord,
+  getFlaggedZipfs,
+  isOffensiveWord,
+} from './offensiveWords';
 import type { PredictionSources } from './predictionSources';
 import {
   compareMatches,
@@ -36,12 +40,14 @@ function findPackProperties(
     toLetterKey(digitKey),
     packText => packText === text,
   );
-  return wordIndex === -1
-    ? { zipf: 0, isOffensive: containsOffensiveWord(packs, text) }
-    : {
-        zipf: getWordZipf(pack, wordIndex),
-        isOffensive: getOffensiveTexts(packs).has(text),
-      };
+  if (wordIndex === -1) {
+    return { zipf: 0, isOffensive: containsOffensiveWord(packs, text) };
+  }
+  const zipf = getWordZipf(pack, wordIndex);
+  return {
+    zipf,
+    isOffensive: isOffensiveWord(getFlaggedZipfs(packs), text, zipf),
+  };
 }
 
 function createCompletion(packs: readonly LanguagePack[], word: Word): Match {
