@@ -44,7 +44,8 @@ export function persistSlice<State extends object>(
   const storage: Storage = {
     getItem: async () => sliceStorage.readFields(),
     setItem: async (_, fields) =>
-      isWritable && sliceStorage.writeFields(fields),
+      isWritable &&
+      sliceStorage.writeFields(format.toStoredFields?.(fields) ?? fields),
     removeItem: () => sliceStorage.writeFields({}),
   };
 

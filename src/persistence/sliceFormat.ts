@@ -18,6 +18,8 @@ export interface SliceFormat<State> {
   version: number;
   /** The delay per changed top-level field before a write. */
   throttleMs?: number;
+  /** Each stored field has a storage key of its own. The default is the state's top-level fields. */
+  toStoredFields?: (state: State) => Record<string, unknown>;
   parseState: StateParser<State>;
 }
 

@@ -102,7 +102,7 @@ export async function createTestKeyboard({
     getSnapshot: () => controller.snapshot.getValue(),
     getUsageCounts: () =>
       Object.fromEntries(
-        listEntries(store.getState().words).map(word => [
+        listEntries(store.getState().words.table).map(word => [
           word.text,
           word.frequency,
         ]),

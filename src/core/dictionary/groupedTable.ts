@@ -52,9 +52,7 @@ export function setGroup<Entry>(
 export function listBuckets<Entry>(
   table: GroupedTable<Entry>,
 ): Bucket<Entry>[] {
-  return Object.keys(table)
-    .filter(key => key.startsWith(KEY_PREFIX))
-    .map(key => table[key]);
+  return Object.values(table);
 }
 
 export function listEntries<Entry>(table: GroupedTable<Entry>): Entry[] {

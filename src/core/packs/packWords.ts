@@ -50,10 +50,3 @@ export function readWordText(pack: LanguagePack, wordIndex: number): string {
 export function readDigitKey(pack: LanguagePack, wordIndex: number): string {
   return joinSymbols(pack, wordIndex, pack.alphabet.digitKeys);
 }
-
-export function readSpelling(
-  pack: LanguagePack,
-  wordIndex: number,
-): { text: string } {
-  return { text: readWordText(pack, wordIndex) };
-}

@@ -99,7 +99,7 @@ describe('hiding the keyboard', () => {
     await Promise.resolve();
 
     const { store } = await restartTestWatch(watch);
-    expect(listEntries(store.getState().words)).toMatchObject([
+    expect(listEntries(store.getState().words.table)).toMatchObject([
       { text: 'the', frequency: 1 },
     ]);
   });

@@ -1,4 +1,3 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Observable } from '../../../../src/core/common/observable';
 import type { InputEnvironment } from '../../../../src/core/input/reducer/inputState';
 import { createPredictor } from '../../../../src/core/prediction/createPredictor';
@@ -6,6 +5,7 @@ import { createModelCache } from '../../../../src/core/prediction/model/language
 import { createTouchDecoder } from '../../../../src/core/touch/createTouchDecoder';
 import type { PackLibrary } from '../packs/packLibrary';
 import {
+  createWatchSelector,
   selectEnabledLanguageCodes,
   selectUserDictionary,
 } from '../store/selectors';
@@ -18,7 +18,7 @@ export function observeInputEnvironment(
   store: WatchStore,
   packSource: PackSource,
 ): Observable<InputEnvironment> {
-  const selectEnvironment = createSelector(
+  const selectEnvironment = createWatchSelector(
     [
       (state: WatchState) => state.preferences,
       selectEnabledLanguageCodes,
@@ -38,8 +38,6 @@ export function observeInputEnvironment(
         touchDecoder: createTouchDecoder(sources, getModel),
       };
     },
-    // The default weak maps would keep each old environment and its caches alive through a minor collection.
-    { memoize: lruMemoize, argsMemoize: lruMemoize },
   );
 
   function getValue(): InputEnvironment {

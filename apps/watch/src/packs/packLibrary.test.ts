@@ -101,7 +101,9 @@ test('reinstalling a pack keeps its usage counts', async () => {
 
   await runtime.packLibrary.installBundledPack('en');
 
-  expect(listEntries(store.getState().words)).toMatchObject([{ text: 'home' }]);
+  expect(listEntries(store.getState().words.table)).toMatchObject([
+    { text: 'home' },
+  ]);
 });
 
 test('removing a language deletes its pack file', async () => {

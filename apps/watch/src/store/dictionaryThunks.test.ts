@@ -57,7 +57,7 @@ test('deleting a word also deletes its bigrams', () => {
 
   store.dispatch(wordDeleted(key));
 
-  expect(listEntries(store.getState().bigrams)).toEqual([]);
+  expect(listEntries(store.getState().bigrams.table)).toEqual([]);
 });
 
 test('an edited alias may keep its own trigger', () => {

@@ -45,7 +45,7 @@ export function addWord(
       return result;
     }
     const key = result.value;
-    const isDuplicate = findWord(state.words, key)?.isUserAdded ?? false;
+    const isDuplicate = findWord(state.words.table, key)?.isUserAdded ?? false;
     if (!isDuplicate && selectUserWords(state).length >= MAX_USER_WORD_COUNT) {
       return { isValid: false, errorCode: 'tooManyWords' };
     }

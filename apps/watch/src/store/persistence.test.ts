@@ -54,7 +54,7 @@ test('usage counts are written when the keyboard hides', async () => {
   await watch.store.dispatch(keyboardHidden());
 
   const { store } = await restartTestWatch(watch);
-  expect(listEntries(store.getState().words)).toMatchObject([
+  expect(listEntries(store.getState().words.table)).toMatchObject([
     { text: 'home', frequency: 1 },
   ]);
 });
@@ -161,7 +161,7 @@ test.each([
     'persist:words/:46': storedBucket,
   });
 
-  expect(listEntries(store.getState().words)).toMatchObject([
+  expect(listEntries(store.getState().words.table)).toMatchObject([
     { text: 'Nonet' },
   ]);
 });
@@ -185,8 +185,8 @@ test('opens a version 1 store whole', async () => {
 
   expect({
     ...state,
-    words: listEntries(state.words),
-    bigrams: listEntries(state.bigrams),
+    words: listEntries(state.words.table),
+    bigrams: listEntries(state.bigrams.table),
   }).toMatchObject({
     preferences: { defaultMode: 'multitap', multitapTimeoutMs: 1200 },
     languages: { installed: [{ code: 'en', isEnabled: true }] },

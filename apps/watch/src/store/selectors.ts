@@ -1,14 +1,18 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import type { UserDictionary } from '../../../../src/core/dictionary/userDictionary';
 import { listUserWords } from '../../../../src/core/dictionary/userWords';
 import type { WatchState } from './watchStore';
 
-const createWatchSelector = createSelector.withTypes<WatchState>();
+/** The default weak maps would keep each old table and its caches alive through a minor collection. */
+export const createWatchSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+}).withTypes<WatchState>();
 
 export const selectUserDictionary = createWatchSelector(
   [
-    state => state.words,
-    state => state.bigrams,
+    state => state.words.table,
+    state => state.bigrams.table,
     state => state.aliases.entries,
     state => state.hiddenWords.entries,
     state => state.diacritics.entries,
@@ -24,7 +28,7 @@ export const selectUserDictionary = createWatchSelector(
 
 /** In no particular order. */
 export const selectUserWords = createWatchSelector(
-  [state => state.words],
+  [state => state.words.table],
   listUserWords,
 );
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { BigramTable } from '../../../../src/core/dictionary/bigramTable';
-import type { WordTable } from '../../../../src/core/dictionary/wordTable';
+import type { Bigram } from '../../../../src/core/dictionary/bigramTable';
+import type { Word } from '../../../../src/core/dictionary/wordTable';
 import { LETTER_DIGITS } from '../../../../src/core/languages/digitKey';
 import { LANGUAGE_CODES } from '../../../../src/core/languages/languageCodes';
 import {
@@ -18,8 +18,9 @@ import type { LanguagesState } from './languagesSlice';
 import type { RecentsState } from './recentsSlice';
 import type { SetupState } from './setupSlice';
 import { parseBigramTable, parseWordTable } from './tableParsers';
+import { flattenTable, type TableState } from './tableState';
 
-const LEARNING_THROTTLE_MS = 1000;
+const LEARNING_THROTTLE_MS = 3000;
 
 export const PREFERENCES_FORMAT: SliceFormat<Preferences> = {
   key: 'preferences',
@@ -44,17 +45,19 @@ export const LANGUAGES_FORMAT: SliceFormat<LanguagesState> = {
   ),
 };
 
-export const WORDS_FORMAT: SliceFormat<WordTable> = {
+export const WORDS_FORMAT: SliceFormat<TableState<Word>> = {
   key: 'words',
   version: 1,
   throttleMs: LEARNING_THROTTLE_MS,
+  toStoredFields: flattenTable,
   parseState: parseWordTable,
 };
 
-export const BIGRAMS_FORMAT: SliceFormat<BigramTable> = {
+export const BIGRAMS_FORMAT: SliceFormat<TableState<Bigram>> = {
   key: 'bigrams',
   version: 1,
   throttleMs: LEARNING_THROTTLE_MS,
+  toStoredFields: flattenTable,
   parseState: parseBigramTable,
 };
 

@@ -1,11 +1,9 @@
 import type { Bigram } from '../../../../src/core/dictionary/bigramTable';
-import type {
-  Bucket,
-  GroupedTable,
-} from '../../../../src/core/dictionary/groupedTable';
+import type { Bucket } from '../../../../src/core/dictionary/groupedTable';
 import type { Word } from '../../../../src/core/dictionary/wordTable';
 import { LANGUAGE_CODES } from '../../../../src/core/languages/languageCodes';
 import type { StateParser } from '../../../../src/persistence/sliceFormat';
+import type { TableState } from './tableState';
 
 // These tables hold up to 60,000 entries and are read when the keyboard starts,
 // so they are checked in place instead of being copied by a zod schema.
@@ -38,7 +36,7 @@ function isBigram(entry: UncheckedEntry<Bigram>): entry is Bigram {
 /** Creates a parser that drops only the groups that contain an invalid entry. */
 function createTableParser<Entry>(
   isEntry: (entry: UncheckedEntry<Entry>) => boolean,
-): StateParser<GroupedTable<Entry>> {
+): StateParser<TableState<Entry>> {
   return storedBuckets => {
     const table: Record<string, Bucket<Entry>> = {};
     let isComplete = true;
@@ -58,7 +56,7 @@ function createTableParser<Entry>(
         ? (storedBucket as Bucket<Entry>)
         : Object.fromEntries(validGroups);
     }
-    return { state: table, isComplete };
+    return { state: { table }, isComplete };
   };
 }
 

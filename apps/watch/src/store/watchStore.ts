@@ -4,8 +4,8 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type { BigramTable } from '../../../../src/core/dictionary/bigramTable';
-import type { WordTable } from '../../../../src/core/dictionary/wordTable';
+import type { Bigram } from '../../../../src/core/dictionary/bigramTable';
+import type { Word } from '../../../../src/core/dictionary/wordTable';
 import type { Preferences } from '../../../../src/core/settings/preferences';
 import type { KeyValueStorage } from '../../../../src/core/storage/keyValueStorage';
 import {
@@ -32,13 +32,14 @@ import { recentsSlice, type RecentsState } from './recentsSlice';
 import { setupSlice, type SetupState } from './setupSlice';
 import { userDataErased, wordUsed } from './sharedActions';
 import * as formats from './sliceFormats';
+import { nestTable, type TableState } from './tableState';
 import { wordsReducer } from './wordsReducer';
 
 export interface WatchState {
   preferences: Preferences;
   languages: LanguagesState;
-  words: WordTable;
-  bigrams: BigramTable;
+  words: TableState<Word>;
+  bigrams: TableState<Bigram>;
   aliases: AliasesState;
   hiddenWords: HiddenWordsState;
   diacritics: DiacriticsState;
@@ -75,8 +76,8 @@ function createRootReducer(options: PersistenceOptions): Reducer<WatchState> {
       languagesSlice.reducer,
       formats.LANGUAGES_FORMAT,
     ),
-    words: persistUserData(wordsReducer, formats.WORDS_FORMAT),
-    bigrams: persistUserData(bigramsReducer, formats.BIGRAMS_FORMAT),
+    words: persistUserData(nestTable(wordsReducer), formats.WORDS_FORMAT),
+    bigrams: persistUserData(nestTable(bigramsReducer), formats.BIGRAMS_FORMAT),
     aliases: persistUserData(aliasesSlice.reducer, formats.ALIASES_FORMAT),
     hiddenWords: persistUserData(
       hiddenWordsSlice.reducer,

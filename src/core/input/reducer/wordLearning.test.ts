@@ -2,7 +2,7 @@ import { createTestKeyboard } from '../../../../test/support/testKeyboard';
 import { listEntries } from '../../dictionary/groupedTable';
 
 function listBigrams(keyboard) {
-  return listEntries(keyboard.store.getState().bigrams).map(
+  return listEntries(keyboard.store.getState().bigrams.table).map(
     ({ previousWord, text }) => [previousWord, text],
   );
 }
