@@ -32,9 +32,9 @@ const RELIABLE_PART_LENGTH = 5;
 /** A word with a mark is longer than its letter key, and is no part. */
 function listParts(enabledPack: EnabledPack, node: PackNode | null): Match[] {
   return node
-    ? readExactMatches(enabledPack, node, WORDS_PER_PART).filter(
-        part => !part.isOffensive && part.text.length === node.depth,
-      )
+    ? readExactMatches(enabledPack, node)
+        .slice(0, WORDS_PER_PART)
+        .filter(part => !part.isOffensive && part.text.length === node.depth)
     : [];
 }
 

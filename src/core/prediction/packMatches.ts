@@ -1,6 +1,10 @@
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { LanguagePack } from '../packs/languagePack';
-import { findExactWordsEnd, type PackNode } from '../packs/packTrie';
+import {
+  findExactWordsEnd,
+  isIndexedNode,
+  type PackNode,
+} from '../packs/packTrie';
 import { getWordZipf, readWordText } from '../packs/packWords';
 import {
   getFlaggedZipfs,
@@ -14,6 +18,8 @@ export interface EnabledPack {
   readonly pack: LanguagePack;
   readonly weight: number;
   readonly flaggedZipfs: FlaggedZipfs;
+  /** By `nodeIndex`. It holds only indexed nodes: the short prefixes that most words pass through. */
+  readonly exactMatchCache: Map<number, Match[]>;
 }
 
 export const listEnabledPacks = memoizeByIdentity(
@@ -22,6 +28,7 @@ export const listEnabledPacks = memoizeByIdentity(
       pack,
       weight: computePriorityWeight(index + 1, packs.length),
       flaggedZipfs: getFlaggedZipfs(packs),
+      exactMatchCache: new Map(),
     })),
 );
 
@@ -56,16 +63,18 @@ export function readPackMatch(
 export function readExactMatches(
   enabledPack: EnabledPack,
   node: PackNode,
-  maxCount = Infinity,
-): Match[] {
-  const end = findExactWordsEnd(enabledPack.pack, node);
-  const matches: Match[] = [];
-  for (
-    let index = node.start;
-    index < end && matches.length < maxCount;
-    index++
-  ) {
-    matches.push(readPackMatch(enabledPack, index, true));
+): readonly Match[] {
+  const { pack, exactMatchCache } = enabledPack;
+  let matches = exactMatchCache.get(node.nodeIndex);
+  if (!matches) {
+    matches = [];
+    const end = findExactWordsEnd(pack, node);
+    for (let index = node.start; index < end; index++) {
+      matches.push(readPackMatch(enabledPack, index, true));
+    }
+    if (isIndexedNode(node)) {
+      exactMatchCache.set(node.nodeIndex, matches);
+    }
   }
   return matches;
 }

@@ -109,9 +109,11 @@ class PackLexiconNode extends LexiconNode {
 
   protected estimateWords(): WordEstimate[] {
     const { context, node } = this;
-    return readExactMatches(context.enabledPack, node, MAX_WORDS_PER_KEY).map(
-      (match, offset) => estimateWord(context, node.start + offset, match),
-    );
+    return readExactMatches(context.enabledPack, node)
+      .slice(0, MAX_WORDS_PER_KEY)
+      .map((match, offset) =>
+        estimateWord(context, node.start + offset, match),
+      );
   }
 }
 
