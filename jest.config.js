@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@dr.pogodin',
@@ -19,7 +21,10 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores doubles the run time.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // With a cold cache, the first test that renders also transforms React Native.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
