@@ -71,6 +71,7 @@ module.exports = {
         ],
       },
     },
+    { files: ['*.mts'], parserOptions: { ecmaVersion: 'latest' } },
     { files: ['test/**'], env: { jest: true, node: true } },
     // Android describes a text field with bit fields.
     { files: ['src/native/editor/**'], rules: { 'no-bitwise': 'off' } },
