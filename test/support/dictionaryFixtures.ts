@@ -1,3 +1,8 @@
+import {
+  getBigramAddress,
+  type Bigram,
+} from '../../src/core/dictionary/bigramTable';
+import { createTable } from '../../src/core/dictionary/groupedTable';
 import type { Word } from '../../src/core/dictionary/wordTable';
 import { computeDigitKey } from '../../src/core/languages/digitKey';
 
@@ -25,4 +30,8 @@ export function createWords(
       ...overrides,
     }),
   );
+}
+
+export function createBigramTable(bigrams: Iterable<Bigram>) {
+  return createTable(bigrams, bigram => getBigramAddress(bigram.previousWord));
 }

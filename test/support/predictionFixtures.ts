@@ -1,8 +1,5 @@
 import fc from 'fast-check';
-import {
-  createBigramTable,
-  type Bigram,
-} from '../../src/core/dictionary/bigramTable';
+import { type Bigram } from '../../src/core/dictionary/bigramTable';
 import type { DiacriticMap } from '../../src/core/dictionary/diacritics';
 import {
   createWordTable,
@@ -13,6 +10,7 @@ import { encodePack } from '../../src/core/packs/encodePack';
 import type { LanguagePack } from '../../src/core/packs/languagePack';
 import { openPack } from '../../src/core/packs/openPack';
 import type { Candidate } from '../../src/core/prediction/predictor';
+import { createBigramTable } from './dictionaryFixtures';
 
 interface PackOptions {
   languageCode?: LanguageCode;

@@ -1,8 +1,7 @@
 import type { LanguageCode } from '../languages/languageCodes';
 import {
-  createTable,
   getGroup,
-  listEntries,
+  removeEntries,
   type Group,
   type GroupAddress,
   type GroupedTable,
@@ -38,10 +37,6 @@ export function getBigramAddress(previousWord: string): GroupAddress {
   return { bucketKey: String(hash), groupKey: previousWord };
 }
 
-export function createBigramTable(bigrams: Iterable<Bigram>): BigramTable {
-  return createTable(bigrams, bigram => getBigramAddress(bigram.previousWord));
-}
-
 export function getBigramsAfter(
   table: BigramTable,
   previousWord: string,
@@ -61,16 +56,12 @@ export function removeWordBigrams(
       (text === word.text && source === word.source)
     );
   }
-  return createBigramTable(
-    listEntries(table).filter(bigram => !containsWord(bigram)),
-  );
+  return removeEntries(table, containsWord);
 }
 
 export function removeLanguageBigrams(
   table: BigramTable,
   languageCode: LanguageCode,
 ): BigramTable {
-  return createBigramTable(
-    listEntries(table).filter(bigram => bigram.source !== languageCode),
-  );
+  return removeEntries(table, bigram => bigram.source === languageCode);
 }

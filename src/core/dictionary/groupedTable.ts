@@ -72,3 +72,24 @@ export function createTable<Entry>(
   }
   return table;
 }
+
+/** Buckets without a removed entry keep their identity, so they are not written again. */
+export function removeEntries<Entry>(
+  table: GroupedTable<Entry>,
+  isRemoved: (entry: Entry) => boolean,
+): GroupedTable<Entry> {
+  const changedBuckets = Object.entries(table)
+    .filter(([, bucket]) =>
+      Object.values(bucket).some(group => group.some(isRemoved)),
+    )
+    .map(([bucketKey, bucket]) => {
+      const groups = Object.entries(bucket)
+        .map(
+          ([groupKey, group]) =>
+            [groupKey, group.filter(entry => !isRemoved(entry))] as const,
+        )
+        .filter(([, group]) => group.length > 0);
+      return [bucketKey, Object.fromEntries(groups)];
+    });
+  return { ...table, ...Object.fromEntries(changedBuckets) };
+}

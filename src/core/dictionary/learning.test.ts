@@ -1,8 +1,9 @@
 import {
+  createBigramTable,
   createWord,
   createWords,
 } from '../../../test/support/dictionaryFixtures';
-import { createBigramTable, getBigramsAfter } from './bigramTable';
+import { getBigramsAfter } from './bigramTable';
 import { listEntries } from './groupedTable';
 import {
   evictBigrams,
@@ -93,4 +94,14 @@ test('evicts bigrams down to the limit', () => {
   const table = evictBigrams(createBigramTable(bigrams));
 
   expect(listEntries(table)).toHaveLength(MAX_BIGRAM_COUNT);
+});
+
+test('evicting one word replaces only its bucket', () => {
+  const table = createWordTable(createWords(MAX_LEARNED_WORD_COUNT + 1));
+
+  const evictedTable = evictLearnedWords(table);
+
+  expect(
+    Object.keys(table).filter(key => table[key] !== evictedTable[key]),
+  ).toHaveLength(1);
 });

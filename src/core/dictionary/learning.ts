@@ -1,11 +1,6 @@
+import { getBigramAddress, type BigramTable } from './bigramTable';
+import { getGroup, listEntries, removeEntries, setGroup } from './groupedTable';
 import {
-  createBigramTable,
-  getBigramAddress,
-  type BigramTable,
-} from './bigramTable';
-import { getGroup, listEntries, setGroup } from './groupedTable';
-import {
-  createWordTable,
   findWord,
   removeWord,
   upsertWord,
@@ -72,32 +67,35 @@ export function recordBigramUsage(
   return setGroup(table, address, updatedGroup);
 }
 
-function selectMostRecentlyUsed<Entry extends { lastUsedAt: number }>(
-  entries: readonly Entry[],
+function evictLeastRecentlyUsed<Entry extends { lastUsedAt: number }>(
+  table: GroupedTable<Entry>,
+  evictableEntries: readonly Entry[],
   maxCount: number,
-): Entry[] {
-  return [...entries]
-    .sort((first, second) => second.lastUsedAt - first.lastUsedAt)
-    .slice(0, maxCount);
+): GroupedTable<Entry> {
+  const excessCount = evictableEntries.length - maxCount;
+  if (excessCount <= 0) {
+    return table;
+  }
+  // A native sort of the times leaves only a few entries for the comparator.
+  const times = new Float64Array(
+    evictableEntries.map(entry => entry.lastUsedAt),
+  ).sort();
+  const evictedEntries = new Set(
+    evictableEntries
+      .filter(entry => entry.lastUsedAt <= times[excessCount - 1])
+      .sort((first, second) => first.lastUsedAt - second.lastUsedAt)
+      .slice(0, excessCount),
+  );
+  return removeEntries(table, entry => evictedEntries.has(entry));
 }
 
 /** Enforces `MAX_LEARNED_WORD_COUNT`. Words that the user added are never evicted. */
 export function evictLearnedWords(table: WordTable): WordTable {
-  const words = listEntries(table);
-  const learnedWords = words.filter(word => !word.isUserAdded);
-  if (learnedWords.length <= MAX_LEARNED_WORD_COUNT) {
-    return table;
-  }
-  return createWordTable([
-    ...words.filter(word => word.isUserAdded),
-    ...selectMostRecentlyUsed(learnedWords, MAX_LEARNED_WORD_COUNT),
-  ]);
+  const learnedWords = listEntries(table).filter(word => !word.isUserAdded);
+  return evictLeastRecentlyUsed(table, learnedWords, MAX_LEARNED_WORD_COUNT);
 }
 
 /** Enforces `MAX_BIGRAM_COUNT`. */
 export function evictBigrams(table: BigramTable): BigramTable {
-  const bigrams = listEntries(table);
-  return bigrams.length <= MAX_BIGRAM_COUNT
-    ? table
-    : createBigramTable(selectMostRecentlyUsed(bigrams, MAX_BIGRAM_COUNT));
+  return evictLeastRecentlyUsed(table, listEntries(table), MAX_BIGRAM_COUNT);
 }
