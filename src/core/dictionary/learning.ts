@@ -1,5 +1,11 @@
 import { getBigramAddress, type BigramTable } from './bigramTable';
-import { getGroup, listEntries, removeEntries, setGroup } from './groupedTable';
+import {
+  getGroup,
+  listEntries,
+  removeEntries,
+  setGroup,
+  type GroupedTable,
+} from './groupedTable';
 import {
   findWord,
   removeWord,
