@@ -15,7 +15,7 @@ import type {
   TextRange,
 } from './textEditor';
 
-const DEFAULT_FIELD: FieldInfo = {
+export const DEFAULT_FIELD: FieldInfo = {
   type: 'text',
   action: 'done',
   capitalization: 'none',
