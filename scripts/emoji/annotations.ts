@@ -5,7 +5,7 @@ import type {
 } from '../../src/core/emoji/emojiFiles';
 import { toSearchTerms } from '../../src/core/common/searchTerms';
 import type { LanguageCode } from '../../src/core/languages/languageCodes';
-import { readJsonFile } from './readJsonFile';
+import { readJsonFile } from '../readJsonFile';
 
 export interface CldrDirectories {
   annotations: string;

@@ -5,7 +5,7 @@ import {
   type CatalogFile,
   type EmojiCategoryId,
 } from '../../src/core/emoji/emojiFiles';
-import { readJsonFile } from './readJsonFile';
+import { readJsonFile } from '../readJsonFile';
 
 interface EmojibaseEntry {
   emoji: string;

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import {
@@ -7,6 +7,7 @@ import {
 } from '../../src/core/languages/languageCodes';
 import { capitalizeWord } from '../../src/core/languages/letterCase';
 import translationLanguageCodes from '../../src/core/online/translationLanguageCodes.json';
+import { readJsonFile } from '../readJsonFile';
 
 const OUTPUT_DIRECTORY = 'assets/language-names';
 
@@ -21,12 +22,19 @@ const CLDR_CODES: Record<string, string> = {
   'zh-TW': 'zh-Hant',
 };
 
+interface CldrNamesFile {
+  main: Record<
+    string,
+    { localeDisplayNames: { languages: Record<string, string> } }
+  >;
+}
+
 function readCldrNames(
   sourceDirectory: string,
   locale: LanguageCode,
 ): Record<string, string> {
   const path = join(sourceDirectory, 'main', locale, 'languages.json');
-  return JSON.parse(readFileSync(path, 'utf8')).main[locale].localeDisplayNames
+  return readJsonFile<CldrNamesFile>(path).main[locale].localeDisplayNames
     .languages;
 }
 

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import type { LanguageCode } from '../../src/core/languages/languageCodes';
+import { readJsonFile } from '../readJsonFile';
 
 const wordListSchema = z
   .string()
@@ -29,5 +29,5 @@ export type Corrections = z.infer<typeof correctionsSchema>;
 
 export function readCorrections(code: LanguageCode): Corrections {
   const path = join(__dirname, 'corrections', `${code}.json`);
-  return correctionsSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+  return correctionsSchema.parse(readJsonFile(path));
 }

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import { LANGUAGE_CODES } from '../../src/core/languages/languageCodes';
 import { encodePack } from '../../src/core/packs/encodePack';
 import type { PackContents } from '../../src/core/packs/packContents';
+import { readJsonFile } from '../readJsonFile';
 
 const MAX_PACK_BYTES = 4_000_000;
 const MAX_ARCHIVE_BYTES = 1_500_000;
@@ -34,7 +35,7 @@ function checkSize(
 
 function updateCatalog(path: string, code: string, entry: CatalogEntry): void {
   const entries = {
-    ...(existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {}),
+    ...(existsSync(path) ? readJsonFile<object>(path) : {}),
     [code]: entry,
   };
   const catalog = Object.fromEntries(

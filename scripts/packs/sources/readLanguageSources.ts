@@ -16,6 +16,7 @@ import {
   type Weights,
 } from '../weights';
 import { foldWord, normalizeText } from '../wordText';
+import { readJsonFile } from '../../readJsonFile';
 import {
   readPyspellchecker,
   readSubtitleList,
@@ -89,7 +90,7 @@ function readOffensiveWords(
   code: LanguageCode,
 ): string[] {
   const path = join(directories.npm, 'naughty-words', `${code}.json`);
-  return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : [];
+  return existsSync(path) ? readJsonFile(path) : [];
 }
 
 function readOwnSources(
